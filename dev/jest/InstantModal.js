@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { Modal } from 'react-native';
+
+/**
+ * react-native-modal without its animation, whose frames would update state
+ * outside `act`.
+ */
+export default function InstantModal({
+  isVisible,
+  onModalShow,
+  onModalHide,
+  onBackButtonPress,
+  ...modalProps
+}) {
+  const wasVisible = useRef(false);
+  const notifyChange = useEffectEvent(() =>
+    isVisible ? onModalShow?.() : onModalHide?.(),
+  );
+
+  useEffect(() => {
+    if (isVisible !== wasVisible.current) {
+      wasVisible.current = isVisible;
+      notifyChange();
+    }
+  }, [isVisible]);
+
+  return (
+    <Modal
+      {...modalProps}
+      visible={isVisible}
+      onRequestClose={onBackButtonPress}
+    />
+  );
+}
