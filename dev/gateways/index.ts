@@ -1,0 +1,8 @@
+export * from './createFakeDevice';
+export {
+  START_POSITION,
+  type DeviceState,
+  type DeviceUpdate,
+} from './deviceState';
+export { buildLocalImage } from './fakeImagePicker';
+export { FIX_INTERVAL_MS } from './fakeLocation';
