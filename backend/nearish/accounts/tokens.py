@@ -1,0 +1,64 @@
+"""Tokens are signed claims that name a Session row; the database stores none of them."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from uuid import UUID
+
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
+
+from nearish.accounts.models import Session, User, UserStatus
+from nearish.core.errors import ApiError, ErrorCode
+
+
+@dataclass(frozen=True)
+class TokenPair:
+    access: str
+    refresh: str
+
+
+@dataclass(frozen=True)
+class Credentials:
+    user: User
+    session_id: UUID
+    expires_at: datetime
+
+
+def issue_tokens(session: Session) -> TokenPair:
+    refresh = RefreshToken()
+    refresh["sub"] = str(session.user_id)
+    refresh["sid"] = str(session.id)
+    return TokenPair(access=str(refresh.access_token), refresh=str(refresh))
+
+
+def authenticate_access_token(raw_token: str) -> Credentials:
+    """Verify `raw_token` in one query. Raises `not_authenticated` or `account_banned`."""
+    return _authenticate_token(AccessToken, raw_token)
+
+
+def authenticate_refresh_token(raw_token: str) -> Credentials:
+    return _authenticate_token(RefreshToken, raw_token)
+
+
+def get_session_user(*, session_id: UUID, user_id: UUID | str) -> User:
+    """Return the user of a live session. Raises `not_authenticated` or `account_banned`."""
+    # Iterating avoids the ORDER BY or LIMIT, and the queryset clone, of first() and get().
+    for user in User.objects.filter(sessions=session_id):
+        if user.status != UserStatus.BANNED:
+            return user
+    # A ban deletes the sessions, and the app must still learn why it is signed out.
+    is_banned = User.objects.filter(id=user_id, status=UserStatus.BANNED).exists()
+    raise ApiError(ErrorCode.ACCOUNT_BANNED if is_banned else ErrorCode.NOT_AUTHENTICATED)
+
+
+def _authenticate_token(token_class: type[Token], raw_token: str) -> Credentials:
+    try:
+        token = token_class(raw_token)  # type: ignore[arg-type]
+    except (TokenError, UnicodeError) as error:
+        raise ApiError(ErrorCode.NOT_AUTHENTICATED) from error
+    session_id = UUID(token["sid"])
+    return Credentials(
+        user=get_session_user(session_id=session_id, user_id=token["sub"]),
+        session_id=session_id,
+        expires_at=datetime.fromtimestamp(token["exp"], UTC),
+    )
