@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  createThemedStyles,
+  motionDurationMs,
+  radius,
+  spacing,
+  useTheme,
+} from '../theme';
+
+interface SheetProps {
+  isVisible: boolean;
+  /** A press on the backdrop, Android's back button or VoiceOver's escape. */
+  onDismiss(): void;
+  /** Fires after the exit animation; iOS presents nothing else before it. */
+  onClosed?(): void;
+  children: ReactNode;
+}
+
+/** A modal card at the bottom of the screen, within the thumb's reach. */
+export function Sheet({
+  isVisible,
+  onDismiss,
+  onClosed,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      isVisible={isVisible}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={motionDurationMs.fast}
+      animationOutTiming={motionDurationMs.fast}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.6}
+      backdropTransitionOutTiming={1}
+      statusBarTranslucent
+      onBackButtonPress={onDismiss}
+      onBackdropPress={onDismiss}
+      onModalHide={onClosed}
+      style={[
+        styles.modal,
+        { marginBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
+    >
+      <View
+        aria-modal
+        onAccessibilityEscape={onDismiss}
+        style={[
+          styles.card,
+          { maxHeight: height - insets.top - insets.bottom - spacing.xl },
+        ]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  modal: { justifyContent: 'flex-end', margin: spacing.md },
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.xxl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.lg, padding: spacing.xl },
+}));

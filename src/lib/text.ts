@@ -1,0 +1,42 @@
+/** The length that the server enforces: code points of the trimmed text. */
+export function countCharacters(text: string): number {
+  return Array.from(text.trim()).length;
+}
+
+/** A key under which texts that differ in case, accents or spacing are equal. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Stops right-to-left user text from reordering the sentence around it. */
+export function isolateDirection(text: string): string {
+  return /[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text;
+}
+
+/** "Ana, 27" */
+export function formatNameAndAge(name: string, age: number): string {
+  return `${isolateDirection(name)}, ${age}`;
+}
+
+/** "1 person", "2 people" */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural: string = `${singular}s`,
+): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}
+
+/** "Ana", "Ana and Lia", "Ana, Lia and Rui" */
+export function joinNames(names: string[]): string {
+  const isolatedNames = names.map(isolateDirection);
+  if (isolatedNames.length < 2) {
+    return isolatedNames.join('');
+  }
+  return `${isolatedNames.slice(0, -1).join(', ')} and ${isolatedNames.at(-1)}`;
+}
