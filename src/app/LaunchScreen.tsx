@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import { Logo } from '../components/Logo';
+import { createThemedStyles } from '../theme';
+
+/** Continues the native launch screen while storage is read. */
+export function LaunchScreen() {
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      <Logo size={96} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+}));

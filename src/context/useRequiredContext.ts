@@ -1,0 +1,12 @@
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<T>(
+  context: Context<T | null>,
+  providerName: string,
+): T {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`This hook must be called inside ${providerName}.`);
+  }
+  return value;
+}

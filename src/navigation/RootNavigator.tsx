@@ -1,0 +1,41 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { useContext } from 'react';
+
+import { AccountContext, useMe } from '../context/AccountContext';
+import { useIsOnboardingComplete } from '../features/profile/hooks/useIsOnboardingComplete';
+import { IneligibleScreen } from '../screens/onboarding/IneligibleScreen';
+import { useTheme } from '../theme';
+import { AuthNavigator } from './AuthNavigator';
+import { MainNavigator } from './MainNavigator';
+import { navigationRef } from './navigationRef';
+import { OnboardingNavigator } from './OnboardingNavigator';
+
+export function RootNavigator() {
+  const account = useContext(AccountContext);
+  const { colors, colorScheme } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background: colors.background },
+      }}
+    >
+      {account ? <SignedInNavigator /> : <AuthNavigator />}
+    </NavigationContainer>
+  );
+}
+
+function SignedInNavigator() {
+  const me = useMe();
+  const isOnboardingComplete = useIsOnboardingComplete();
+  if (me.status === 'ineligible') {
+    return <IneligibleScreen />;
+  }
+  return isOnboardingComplete ? <MainNavigator /> : <OnboardingNavigator />;
+}

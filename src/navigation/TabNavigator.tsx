@@ -1,0 +1,31 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+
+import { ChatListScreen } from '../screens/main/ChatListScreen';
+import { MapScreen } from '../screens/main/MapScreen';
+import { SecurityCenterScreen } from '../screens/main/SecurityCenterScreen';
+import { SettingsScreen } from '../screens/main/SettingsScreen';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { MainTabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<MainTabParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <FloatingTabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Map" component={MapScreen} />
+      <Tabs.Screen name="Chats" component={ChatListScreen} />
+      <Tabs.Screen name="Safety" component={SecurityCenterScreen} />
+      <Tabs.Screen name="Profile" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,142 @@
+import { createStore } from 'zustand';
+
+import { hasErrorCode } from '../api/ApiError';
+import type { HttpClient } from '../api/httpClient';
+import { fetchMe, refreshTokens } from '../api/session';
+import { TokenManager } from '../api/TokenManager';
+import type { Me, TokenPair } from '../api/types';
+import { runDetached } from '../lib/logError';
+import { ScopedStorage } from '../storage/ScopedStorage';
+import { Account, storedMe, type Device } from './Account';
+import { CredentialStore } from './credentials';
+
+/** `expired` and `banned` are forced, and keep what is unsent. */
+export type SignOutReason = 'requested' | 'deleted' | 'expired' | 'banned';
+
+export interface SessionState {
+  account: Account | null;
+  /** Why the last account closed, until the next sign-in. */
+  signOutReason: SignOutReason | null;
+}
+
+/** Opens and closes the signed-in `Account`. */
+export class Session {
+  readonly store = createStore<SessionState>(() => ({
+    account: null,
+    signOutReason: null,
+  }));
+
+  private readonly credentials: CredentialStore;
+
+  constructor(
+    private readonly device: Device,
+    private readonly publicHttp: HttpClient,
+  ) {
+    this.credentials = new CredentialStore(device.gateways.secureStorage);
+    device.gateways.connectivity.onChange(
+      isOnline => isOnline && this.sendRevocations(),
+    );
+  }
+
+  /** Reopens the stored account without waiting for the network. */
+  async restore(): Promise<void> {
+    this.sendRevocations();
+    const credentials = await this.credentials.load();
+    if (!credentials) {
+      return;
+    }
+    const storage = await ScopedStorage.loadForAccount(credentials.accountId);
+    const me = storage.open(storedMe).get();
+    if (me) {
+      const account = this.openAccount(me, storage, credentials.tokens);
+      runDetached('Refreshing /me', account.refreshMe());
+    }
+  }
+
+  async signIn(tokens: TokenPair): Promise<void> {
+    const me = await fetchMe(this.publicHttp, tokens.access);
+    const storage = await ScopedStorage.loadForAccount(me.id);
+    await this.credentials.save({ accountId: me.id, tokens });
+    this.openAccount(me, storage, tokens);
+  }
+
+  /** Works offline: the server is told once it can be reached. */
+  async signOut(reason: SignOutReason): Promise<void> {
+    const { account } = this.store.getState();
+    if (!account) {
+      return;
+    }
+    account.close();
+    this.store.setState({ account: null, signOutReason: reason });
+    await this.credentials.remove();
+    if (reason === 'requested') {
+      await this.credentials.queueRevocation(account.tokens.getRefreshToken());
+      this.sendRevocations();
+    }
+
+    const { imagePicker, notifications } = this.device.gateways;
+    const isForced = reason === 'expired' || reason === 'banned';
+    await account.storage.erase({ keepUnsent: isForced });
+    await notifications.cancelAllNotifications();
+    if (!isForced) {
+      await imagePicker.deleteAllImages();
+    }
+  }
+
+  private openAccount(
+    me: Me,
+    storage: ScopedStorage,
+    tokens: TokenPair,
+  ): Account {
+    const account: Account = new Account({
+      device: this.device,
+      me,
+      storage,
+      tokens: new TokenManager(tokens, refreshToken =>
+        this.exchangeToken(account, refreshToken),
+      ),
+      onBanned: () => this.forceSignOut(account, 'banned'),
+    });
+    this.store.setState({ account, signOutReason: null });
+    return account;
+  }
+
+  private async exchangeToken(
+    account: Account,
+    refreshToken: string,
+  ): Promise<TokenPair> {
+    try {
+      const tokens = await refreshTokens(this.publicHttp, refreshToken);
+      if (this.isCurrent(account)) {
+        // The stored refresh token stays valid, so a failed write loses nothing.
+        const credentials = { accountId: account.id, tokens };
+        runDetached('Storing tokens', this.credentials.save(credentials));
+      }
+      return tokens;
+    } catch (error) {
+      if (hasErrorCode(error, 'not_authenticated', 'account_banned')) {
+        const isBanned = error.code === 'account_banned';
+        this.forceSignOut(account, isBanned ? 'banned' : 'expired');
+      }
+      throw error;
+    }
+  }
+
+  /** A late response for an earlier account must not close the current one. */
+  private forceSignOut(account: Account, reason: SignOutReason): void {
+    if (this.isCurrent(account)) {
+      runDetached('Signing out', this.signOut(reason));
+    }
+  }
+
+  private isCurrent(account: Account): boolean {
+    return this.store.getState().account === account;
+  }
+
+  private sendRevocations(): void {
+    runDetached(
+      'Revoking sessions',
+      this.credentials.sendRevocations(this.publicHttp),
+    );
+  }
+}
