@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from nearish.cities.views import CitySearchView
+
+urlpatterns = [path("cities", CitySearchView.as_view())]

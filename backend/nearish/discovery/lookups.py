@@ -1,0 +1,22 @@
+from typing import Any
+
+from django.db.backends.base.base import BaseDatabaseWrapper
+from django.db.models import BigIntegerField, Lookup
+from django.db.models.sql.compiler import SQLCompiler
+
+
+@BigIntegerField.register_lookup
+class AnyLookup(Lookup[Any]):
+    """`field__any=values`: like `__in`, with the list bound as one array parameter.
+
+    `__in` prepares each value in Python, and yields another statement for each list length.
+    """
+
+    lookup_name = "any"
+    prepare_rhs = False
+
+    def as_sql(
+        self, compiler: SQLCompiler, connection: BaseDatabaseWrapper
+    ) -> tuple[str, list[Any]]:
+        column, column_params = self.process_lhs(compiler, connection)
+        return f"{column} = ANY(%s)", [*column_params, self.rhs]
