@@ -151,7 +151,7 @@ WHITENOISE_USE_FINDERS = True
 # Accounts
 
 AUTH_USER_MODEL = "accounts.User"
-PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+PASSWORD_HASHERS = ["nearish.accounts.passwords.PasswordHasher"]
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
@@ -184,6 +184,7 @@ REST_FRAMEWORK = {
 SPECTACULAR_SETTINGS = {
     "TITLE": "Nearish API",
     "VERSION": "1.0.0",
+    "OAS_VERSION": "3.1.0",
     "SCHEMA_PATH_PREFIX": "",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
@@ -191,6 +192,16 @@ SPECTACULAR_SETTINGS = {
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "nearish.core.errors.ErrorCode",
+        "ReportCategory": "nearish.moderation.models.ReportCategory",
+        "ReportState": "nearish.moderation.models.ReportState",
+        "WarningKind": "nearish.moderation.models.WarningKind",
+        "ConversationState": "nearish.chat.models.ConversationState",
+        "LiveState": "nearish.safety.selectors.LiveState",
+        "RevocationReason": "nearish.core.realtime.RevocationReason",
+        "ShareDuration": "nearish.safety.serializers.SHARE_DURATIONS_MINUTES",
+        "ShareKind": "nearish.safety.models.ShareKind",
+        "UploadPurpose": "nearish.uploads.models.UploadPurpose",
+        "UserStatus": "nearish.accounts.models.UserStatus",
     },
 }
 
@@ -204,6 +215,9 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval}
     for task, interval in {
+        "nearish.accounts.tasks.delete_expired_credentials": timedelta(hours=1),
+        "nearish.accounts.tasks.purge_deleted_accounts": timedelta(hours=1),
+        "nearish.uploads.tasks.delete_expired_uploads": timedelta(minutes=10),
         "nearish.discovery.tasks.delete_expired_presences": timedelta(minutes=1),
         "nearish.safety.tasks.expire_shares": timedelta(minutes=1),
     }.items()
