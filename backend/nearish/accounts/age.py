@@ -1,6 +1,7 @@
 from datetime import date
 
 MINIMUM_AGE = 18
+MAXIMUM_AGE = 120
 
 
 def calculate_age(birth_date: date, today: date) -> int:

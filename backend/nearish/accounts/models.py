@@ -25,9 +25,9 @@ class User(AbstractBaseUser):
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     # Null after deletion, which frees the address.
-    email = models.EmailField(unique=True, null=True)
+    email = models.EmailField(unique=True, null=True)  # noqa: DJ001
     # Keyed hash of the address. It outlives `email`, so that a deleted account can be banned.
-    email_hash = models.CharField(max_length=64)
+    email_hash = models.CharField(max_length=64, db_index=True)
     status = models.CharField(max_length=10, choices=UserStatus, default=UserStatus.ACTIVE)
     is_staff = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
@@ -65,8 +65,9 @@ class User(AbstractBaseUser):
     def __str__(self) -> str:
         return self.display_name or self.email or "Deleted member"
 
+    # Not `is_verified`: django-otp sets that attribute on a moderator.
     @property
-    def is_verified(self) -> bool:
+    def has_badge(self) -> bool:
         return self.verification_status == VerificationStatus.VERIFIED
 
     # The admin calls these two. All moderators have the same permissions.
@@ -86,3 +87,26 @@ class Session(models.Model):
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+class EmailCode(models.Model):
+    """The most recent six-digit code mailed to an address."""
+
+    email_hash = models.CharField(primary_key=True, max_length=64)
+    code_hash = models.CharField(max_length=64)
+    attempt_count = models.PositiveSmallIntegerField()
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return self.email_hash
+
+
+class EmailRestriction(models.Model):
+    """An address that cannot register again. It outlives the account."""
+
+    email_hash = models.CharField(primary_key=True, max_length=64)
+    # Banned or ineligible.
+    status = models.CharField(max_length=10, choices=UserStatus)
+
+    def __str__(self) -> str:
+        return self.email_hash

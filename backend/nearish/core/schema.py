@@ -71,3 +71,14 @@ class ApiSchema(AutoSchema):
                 "content": {"application/json": {"schema": error.ref}},
             }
         return operation
+
+
+class DeleteWithBodySchema(ApiSchema):
+    """Document the body of a DELETE, which OpenAPI 3.1 allows and drf-spectacular omits."""
+
+    def _get_request_body(self, direction: str = "request") -> Any:
+        method = self.method
+        self.method = "POST" if method == "DELETE" else method
+        body = super()._get_request_body(direction)  # type: ignore[no-untyped-call]
+        self.method = method
+        return body

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from nearish.moderation import views
+
+urlpatterns = [
+    path("reports", views.ReportsView.as_view()),
+    path("reports/candidates", views.ReportCandidatesView.as_view()),
+    path("verification", views.VerificationView.as_view()),
+    path("warnings", views.WarningsView.as_view()),
+    path("warnings/<uuid:id>/acknowledge", views.AcknowledgeWarningView.as_view()),
+]
