@@ -16,7 +16,7 @@ MAX_RESULT_COUNT = 10
 _APOSTROPHES = re.compile("['`\u2018\u2019\u02bb\u02bc]")
 _SEPARATORS = re.compile(r"[\s.()/\-\u2010-\u2015]+")
 _SAINT = re.compile(r"\b(?:saint|st)(e?)\b")
-# Codes in everyday use that ISO 3166 lacks.
+# Names in everyday use that ISO 3166 lacks.
 _COUNTRY_ALIASES = {"GB": "UK", "AE": "UAE", "TR": "Turkey", "CZ": "Czech Republic"}
 
 
@@ -55,13 +55,9 @@ def search_cities(query: str) -> list[City]:
     Each part after a comma narrows by state or country, and is ignored if it matches none.
     """
     name, *regions = (part.strip() for part in _normalize(query).split(","))
-    if not name:
-        return []
-    index = build_search_index()
-    ranks = {*index.primary_names.match_prefix(name), *index.alternate_names.match_exactly(name)}
-    cities = [index.cities_by_rank[rank] for rank in sorted(ranks)]
+    cities = _match_name(name) or _match_name_and_region(name)
     for region in filter(None, regions):
-        cities = _narrow_by_region(cities, region)
+        cities = _match_region(cities, region) or cities
     return cities[:MAX_RESULT_COUNT]
 
 
@@ -92,22 +88,30 @@ def _list_spellings(name: str) -> tuple[str, str]:
     return _SAINT.sub(r"saint\1", normalized), _SAINT.sub(r"st\1", normalized)
 
 
-def _narrow_by_region(cities: list[City], region: str) -> list[City]:
+def _match_name(name: str) -> list[City]:
+    if not name:
+        return []
+    index = build_search_index()
+    ranks = {*index.primary_names.match_prefix(name), *index.alternate_names.match_exactly(name)}
+    return [index.cities_by_rank[rank] for rank in sorted(ranks)]
+
+
+def _match_name_and_region(text: str) -> list[City]:
+    """Read `text` as a name followed by a region, typed without the comma."""
+    words = text.split()
+    for name_length in range(len(words) - 1, 0, -1):
+        name, region = " ".join(words[:name_length]), " ".join(words[name_length:])
+        if cities := _match_region(_match_name(name), region):
+            return cities
+    return []
+
+
+def _match_region(cities: list[City], region: str) -> list[City]:
     """Keep the cities with `region` as a code, else as the start of a word of a region name."""
-    by_code = [
-        city for city in cities if region in _list_region_codes(city.state_code, city.country)
+    code, word_start = region.upper(), f" {region}"
+    return [city for city in cities if code in (city.state_code, city.country)] or [
+        city for city in cities if word_start in _join_region_names(city.state, city.country)
     ]
-    word_start = f" {region}"
-    return (
-        by_code
-        or [city for city in cities if word_start in _join_region_names(city.state, city.country)]
-        or cities
-    )
-
-
-@cache
-def _list_region_codes(state_code: str, country_code: str) -> frozenset[str]:
-    return frozenset({state_code.lower(), country_code.lower()})
 
 
 @cache

@@ -16,7 +16,8 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Q, QuerySet
+from django.db.models import F, OuterRef, Q, QuerySet
+from django.db.models.lookups import LessThan
 
 from nearish.accounts.models import User
 from nearish.cities.geometry import Position
@@ -78,7 +79,7 @@ def list_nearby_members(query: ListQuery) -> tuple[Page, int]:
     remaining_ids = listed_ids
     if query.after_id is not None:
         remaining_ids = listed_ids.filter(reduce(or_, _list_remaining_ranges(query)))
-    page_ids = remaining_ids.order_by(Q(pk__lt=query.viewer_id), "pk")[: PAGE_SIZE + 1]
+    page_ids = remaining_ids.order_by(LessThan(F("pk"), query.viewer_id), "pk")[: PAGE_SIZE + 1]
     page = _build_page(query, _MEMBER_ROWS.filter(id__in=page_ids))
 
     is_only_page = query.after_id is None and page.next_cursor is None

@@ -108,7 +108,7 @@ class MemberProfileSerializer(serializers.Serializer[User]):
     bio = serializers.CharField()
     interests = serializers.ListField(child=serializers.CharField())
     photos = PhotoSerializer(source="photo_ids", many=True)
-    verified = serializers.BooleanField(source="is_verified")
+    verified = serializers.BooleanField(source="has_badge")
 
     def get_age(self, user: User) -> int:
         assert user.birth_date is not None, "a member with a profile has a birth_date"

@@ -11,7 +11,6 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ('accounts', '0002_emailcode_emailrestriction_alter_user_email_hash'),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 

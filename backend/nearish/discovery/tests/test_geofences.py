@@ -1,0 +1,71 @@
+import pytest
+
+from nearish.accounts.tests.factories import PASSWORD
+from nearish.discovery.grid import get_cell_centre, get_cell_id
+from nearish.discovery.models import Presence
+from nearish.discovery.tests.factories import ORIGIN
+from nearish.discovery.tests.helpers import list_ids, put_presence
+
+
+def sign_in(anonymous_client, user):
+    response = anonymous_client.post("/auth/login", {"email": user.email, "password": PASSWORD})
+    anonymous_client.credentials(HTTP_AUTHORIZATION=f"Bearer {response.json()['access']}")
+    return anonymous_client
+
+
+def test_stores_only_the_cell_centre(client):
+    put_presence(client, ORIGIN)
+
+    put_presence(client, ORIGIN, insideGeofence=True)
+
+    presence = Presence.objects.get()
+    assert (presence.lat, presence.lon) == get_cell_centre(get_cell_id(ORIGIN))
+
+
+def test_member_inside_is_not_listed(client, create_client, list_path, neighbour):
+    put_presence(create_client(neighbour), ORIGIN, insideGeofence=True)
+
+    assert list_ids(client.get(list_path)) == []
+
+
+def test_member_inside_can_browse(client, list_path, neighbour):
+    put_presence(client, ORIGIN, insideGeofence=True)
+
+    assert list_ids(client.get(list_path)) == [str(neighbour.id)]
+
+
+def test_member_is_listed_again_outside(client, create_client, list_path, neighbour):
+    neighbour_client = create_client(neighbour)
+    put_presence(neighbour_client, ORIGIN, insideGeofence=True)
+
+    put_presence(neighbour_client, ORIGIN)
+
+    assert list_ids(client.get(list_path)) == [str(neighbour.id)]
+
+
+def test_profile_does_not_reveal_that_the_member_is_inside(client, create_client, neighbour):
+    expected_content = client.get(f"/users/{neighbour.id}").content
+
+    put_presence(create_client(neighbour), ORIGIN, insideGeofence=True)
+
+    assert client.get(f"/users/{neighbour.id}").content == expected_content
+
+
+def test_report_from_inside_records_geofence_use_until_cleared(client):
+    put_presence(client, ORIGIN, insideGeofence=True)
+    put_presence(client, ORIGIN, insideGeofence=False)
+
+    assert client.get("/me").json()["usesGeofences"] is True
+
+
+@pytest.mark.parametrize("uses_geofences", [True, False])
+def test_new_phone_is_listed_only_without_geofences(
+    client, create_client, anonymous_client, list_path, neighbour, uses_geofences
+):
+    old_phone = create_client(neighbour)
+    old_phone.put("/me/geofences", {"usesGeofences": True})
+    old_phone.put("/me/geofences", {"usesGeofences": uses_geofences})
+
+    put_presence(sign_in(anonymous_client, neighbour), ORIGIN)
+
+    assert list_ids(client.get(list_path)) == ([] if uses_geofences else [str(neighbour.id)])
