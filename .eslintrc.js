@@ -49,6 +49,10 @@ module.exports = {
       env: { node: true, es2022: true },
     },
     {
+      files: ['scripts/**'],
+      env: { node: true },
+    },
+    {
       files: ['dev/jest/**', '**/testing/**'],
       env: { jest: true },
     },
@@ -68,6 +72,7 @@ module.exports = {
       rules: {
         'react-hooks/rules-of-hooks': 'off',
         'jest/valid-expect': 'off',
+        'no-empty-pattern': 'off',
       },
     },
     {

@@ -14,8 +14,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['**/*.test.{ts,tsx}'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
+  testMatch: ['**/*.test.{js,ts,tsx}'],
   resolver: '<rootDir>/dev/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.js'],

@@ -12,6 +12,7 @@ import type {
   TextFile,
   TextMessage,
 } from '../../src/gateways';
+import cities from '../demo/cities.json';
 
 /** What a test or the device panel sets. */
 export interface DeviceSettings {
@@ -67,10 +68,9 @@ export type DeviceUpdate = Partial<Omit<DeviceState, 'permissions'>> & {
   permissions?: Partial<DeviceState['permissions']>;
 };
 
-/** Recife, where the demo members are. */
-export const START_POSITION: Coordinates = { lat: -8.0578, lon: -34.8829 };
+export const START_POSITION: Coordinates = cities.Recife;
 
-export const EMPTY_RECORDS: DeviceRecords = {
+const EMPTY_RECORDS: DeviceRecords = {
   dialedNumbers: [],
   composedMessages: [],
   sharedTexts: [],
