@@ -23,7 +23,9 @@ const config = {
   resolver: {
     blockList: [
       defaultConfig.resolver.blockList,
-      ...['backend', 'dev', 'e2e', 'vendor'].map(buildDirectoryPattern),
+      ...['.local', 'backend', 'dev', 'e2e', 'vendor'].map(
+        buildDirectoryPattern,
+      ),
     ].flat(),
   },
   transformer: {

@@ -16,35 +16,17 @@ export interface NotificationPresses {
   onStopRequest(listener: () => void): () => void;
 }
 
-/** Holds the latest value while there is no listener, for the first one. */
-function createBufferedEmitter<Value>(): {
-  emit(value: Value): void;
-  subscribe(listener: (value: Value) => void): () => void;
-} {
-  const listeners = new Set<(value: Value) => void>();
-  let buffer: Value[] = [];
-  return {
-    emit(value) {
-      buffer = listeners.size === 0 ? [value] : [];
-      listeners.forEach(listener => listener(value));
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      buffer.splice(0).forEach(value => listener(value));
-      return () => listeners.delete(listener);
-    },
-  };
-}
-
 /** notifee accepts one background handler, so all presses pass through here. */
 export function createNotificationPresses(): NotificationPresses {
-  const targets = createBufferedEmitter<NotificationTarget>();
-  const stopRequests = createBufferedEmitter<void>();
+  const pressListeners = new Set<(target: NotificationTarget) => void>();
+  const stopListeners = new Set<() => void>();
+  // Only targets are buffered: a buffered Stop could end a later share.
+  let pendingTarget: NotificationTarget | null = null;
   let lastPress: { id?: string; pressedAt: number } | null = null;
 
   function handlePress({ notification, pressAction }: EventDetail): void {
     if (pressAction?.id === STOP_ACTION_ID) {
-      stopRequests.emit();
+      stopListeners.forEach(listener => listener());
       return;
     }
     const target = notification && getTarget(notification);
@@ -57,7 +39,8 @@ export function createNotificationPresses(): NotificationPresses {
       Date.now() - lastPress.pressedAt < DUPLICATE_WINDOW_MS;
     if (!isDuplicate) {
       lastPress = { id: notification.id, pressedAt: Date.now() };
-      targets.emit(target);
+      pendingTarget = pressListeners.size === 0 ? target : null;
+      pressListeners.forEach(listener => listener(target));
     }
   }
 
@@ -76,5 +59,20 @@ export function createNotificationPresses(): NotificationPresses {
       .then(initialPress => initialPress && handlePress(initialPress)),
   );
 
-  return { onPress: targets.subscribe, onStopRequest: stopRequests.subscribe };
+  return {
+    onPress(listener) {
+      const target = pendingTarget;
+      pendingTarget = null;
+      pressListeners.add(listener);
+      if (target) {
+        listener(target);
+      }
+      return () => pressListeners.delete(listener);
+    },
+
+    onStopRequest(listener) {
+      stopListeners.add(listener);
+      return () => stopListeners.delete(listener);
+    },
+  };
 }
