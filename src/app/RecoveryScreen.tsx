@@ -4,6 +4,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
+import { EmergencyCallButton } from '../features/safety/components/EmergencyCallButton';
 import type { Gateways } from '../gateways';
 
 interface RecoveryScreenProps {
@@ -12,15 +13,18 @@ interface RecoveryScreenProps {
 }
 
 /** Shown after a render or start-up error, so it uses no runtime context. */
-export function RecoveryScreen({ onRetry }: RecoveryScreenProps) {
+export function RecoveryScreen({ gateways, onRetry }: RecoveryScreenProps) {
   return (
     <Screen
       footer={
-        <Button
-          label="Reopen Nearish"
-          icon={RotateCw}
-          onPress={() => onRetry()}
-        />
+        <>
+          <Button
+            label="Reopen Nearish"
+            icon={RotateCw}
+            onPress={() => onRetry()}
+          />
+          <EmergencyCallButton gateways={gateways} />
+        </>
       }
     >
       <EmptyState

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useChatServices } from '../features/chat/hooks/useChatServices';
 import { useDiscoveryServices } from '../features/discovery/hooks/useDiscoveryServices';
 import { WarningNotice } from '../features/reports/components/WarningNotice';
+import { useSafetyServices } from '../features/safety/hooks/useSafetyServices';
 import { useNotificationNavigation } from '../notifications/useNotificationNavigation';
 import { AboutScreen } from '../screens/main/AboutScreen';
 import { BlockedUsersScreen } from '../screens/main/BlockedUsersScreen';
@@ -10,6 +11,7 @@ import { ChatScreen } from '../screens/main/ChatScreen';
 import { CityFilterScreen } from '../screens/main/CityFilterScreen';
 import { CommunityRulesScreen } from '../screens/main/CommunityRulesScreen';
 import { ContactPickerScreen } from '../screens/main/ContactPickerScreen';
+import { CountryPickerScreen } from '../screens/main/CountryPickerScreen';
 import { DeleteAccountScreen } from '../screens/main/DeleteAccountScreen';
 import { DiscoveryFiltersScreen } from '../screens/main/DiscoveryFiltersScreen';
 import { EditProfileScreen } from '../screens/main/EditProfileScreen';
@@ -32,6 +34,7 @@ import { useStackOptions } from './useStackOptions';
 const Stack = createNativeStackNavigator<MainStackParamList>();
 
 export function MainNavigator() {
+  useSafetyServices();
   useChatServices();
   useDiscoveryServices();
   useNotificationNavigation();
@@ -59,6 +62,7 @@ export function MainNavigator() {
         />
         <Stack.Screen name="ContactPicker" component={ContactPickerScreen} />
         <Stack.Screen name="ManualContact" component={ManualContactScreen} />
+        <Stack.Screen name="CountryPicker" component={CountryPickerScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen
           name="ReportSubmitted"

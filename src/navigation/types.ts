@@ -39,7 +39,9 @@ export type MainStackParamList = {
   ShareLocation: undefined;
   TrustedContacts: undefined;
   ContactPicker: undefined;
-  ManualContact: undefined;
+  ManualContact:
+    { name?: string; number?: string; countryCode?: string } | undefined;
+  CountryPicker: undefined;
 
   Report: { subject?: ReportSubject } | undefined;
   ReportSubmitted: { caseId: string; blockedName?: string };
