@@ -47,7 +47,7 @@ function drawFigure(member, memberIndex, photoNumber) {
     face: [selectCyclic(['smile', 'calm', 'calm'], memberIndex + photoNumber)],
     facialHair: member.facialHair ? [member.facialHair] : [],
     facialHairProbability: 100,
-    accessories: ['glasses', 'glasses2', 'glasses3', 'glasses4'],
+    accessories: ['glasses', 'glasses2', 'glasses3'],
     accessoriesProbability: memberIndex % 4 === 2 ? 100 : 0,
     maskProbability: 0,
     skinColor: [SKIN_COLORS[member.skinTone - 1]],

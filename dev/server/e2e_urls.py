@@ -6,7 +6,7 @@ from django.apps import apps
 from django.http import HttpRequest, JsonResponse
 from django.urls import include, path
 
-from dev.server import moderators
+from nearish.moderation.services.moderators import enroll_moderator
 from nearish.urls import handler400, handler404, handler500
 
 __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
@@ -24,7 +24,8 @@ def update_rows(request: HttpRequest, model_label: str) -> JsonResponse:
 
 
 def create_moderator(request: HttpRequest) -> JsonResponse:
-    return JsonResponse({"id": moderators.create_moderator(**json.loads(request.body)).id})
+    device = enroll_moderator(name="Morgan", **json.loads(request.body))
+    return JsonResponse({"id": device.user_id})
 
 
 urlpatterns = [
