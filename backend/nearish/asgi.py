@@ -1,5 +1,6 @@
 """The one ASGI entry point: Socket.IO at /socket.io, and Django everywhere else."""
 
+import gc
 import os
 
 import socketio
@@ -12,8 +13,13 @@ HTTP_THREAD_COUNT = 10
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "nearish.settings")
 wsgi_application = get_wsgi_application()
 
-# The handlers import models, which needs the app registry that the line above loads.
+# These modules import models, which need the app registry that the line above loads.
 from nearish.chat.sockets.handlers import hub, server  # noqa: E402
+from nearish.cities.preload import preload_city_indexes  # noqa: E402
+
+preload_city_indexes()
+# Start-up objects live forever. Scanning them would make each full collection pause chat.
+gc.freeze()
 
 application = socketio.ASGIApp(
     server,

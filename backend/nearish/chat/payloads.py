@@ -37,7 +37,7 @@ def build_conversation_payload(participant: Participant) -> dict[str, Any]:
             # A member with a profile always has a birth date.
             "age": calculate_profile_age(cast(date, peer.birth_date), timezone.now().date()),
             "thumbUrl": build_thumbnail_url(peer.thumbnail_key),
-            "verified": peer.is_verified,
+            "verified": peer.has_badge,
         },
         "lastMessage": build_message_payload(participant.last_message, participant),
         "unreadCount": participant.unread_count,

@@ -17,6 +17,7 @@ from nearish.safety.models import (
     build_expired_fix_filter,
     hash_token,
 )
+from nearish.safety.selectors import select_active_shares
 
 # A fix dated up to this much before the stored one was overtaken in transit. A larger step back
 # means that the phone's clock was changed.
@@ -52,6 +53,7 @@ def delete_trusted_contact(*, user: User, contact_id: UUID) -> None:
 def register_share(
     *,
     user: User,
+    session_id: UUID,
     id: UUID,
     token: str,
     kind: ShareKind,
@@ -68,6 +70,7 @@ def register_share(
         return share
 
     share.token_hash = hash_token(token)
+    share.session_id = session_id
     share.kind = kind
     share.police_number = police_number
     share.expires_at = timezone.now() + timedelta(
@@ -89,6 +92,12 @@ def stop_share(*, user: User, share_id: UUID) -> None:
         share.stopped_at = timezone.now()
         share.save(update_fields=["stopped_at"])
         ShareFix.objects.filter(share=share).delete()
+
+
+def stop_session_shares(*, user: User, session_id: UUID) -> None:
+    shares = select_active_shares(user).filter(session_id=session_id)
+    for share_id in shares.values_list("id", flat=True):
+        stop_share(user=user, share_id=share_id)
 
 
 @transaction.atomic

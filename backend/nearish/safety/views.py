@@ -65,7 +65,9 @@ class ShareListView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Register a share that the device has already started; idempotent on `id`."""
         values = validate_input(CreateShareSerializer, request.data)
-        share = services.register_share(user=request.user, **values)
+        share = services.register_share(
+            user=request.user, session_id=request.auth.session_id, **values
+        )
         return Response(ShareSerializer(share).data, status=201)
 
 
