@@ -7,7 +7,7 @@ import psycopg
 from django.conf import settings
 from django.core.mail import get_connection
 from django.core.management.base import BaseCommand, CommandError, CommandParser
-from django.db import connection
+from django.db import OperationalError, connection
 from redis import RedisError
 
 from nearish.core.redis import get_redis
@@ -32,6 +32,14 @@ def _check_services() -> None:
         pass
 
 
+def _has_database() -> bool:
+    try:
+        connection.ensure_connection()
+    except OperationalError:
+        return False
+    return True
+
+
 class Command(BaseCommand):
     help = "Check the services, create the database if it is missing, and migrate it."
 
@@ -44,7 +52,7 @@ class Command(BaseCommand):
         _check_services()
         if reset:
             rmtree(settings.MEDIA_ROOT, ignore_errors=True)
+            if _has_database():
+                connection.creation.destroy_test_db(verbosity=0)
         # Django's only public API that creates a database.
-        connection.creation.create_test_db(
-            verbosity=0, autoclobber=True, serialize=False, keepdb=not reset
-        )
+        connection.creation.create_test_db(verbosity=0, serialize=False, keepdb=True)
