@@ -1,0 +1,82 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import type { NearbyEntry } from '../../../api/discovery';
+import type { Page } from '../../../api/types';
+import { runDetached } from '../../../lib/logError';
+
+export const discoveryKeys = {
+  memberLists: ['discovery', 'memberLists'],
+  nearby: ['discovery', 'memberLists', 'nearby'],
+  cityMembers: ['discovery', 'memberLists', 'city'],
+  profiles: ['discovery', 'profiles'],
+  getProfile: (userId: string) => [...discoveryKeys.profiles, userId],
+} as const;
+
+/** A refetch requests every loaded page, so a longer list is not refetched. */
+export const MAX_REFETCH_PAGE_COUNT = 3;
+
+type MemberListData = InfiniteData<Page<NearbyEntry> & { totalCount?: number }>;
+
+function updateMemberLists(
+  queryClient: QueryClient,
+  getNextData: (data: MemberListData) => MemberListData,
+): void {
+  const filters = { queryKey: discoveryKeys.memberLists };
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
+    queryClient.setQueryData<MemberListData>(
+      query.queryKey,
+      data => data && getNextData(data),
+      // A local edit does not make the list any more recent.
+      { updatedAt: query.state.dataUpdatedAt },
+    );
+  }
+}
+
+/** Drops the pages after `pageCount`, then refetches the remaining ones. */
+export function refreshMemberLists(
+  queryClient: QueryClient,
+  pageCount = 1,
+): Promise<void> {
+  updateMemberLists(queryClient, ({ pages, pageParams }) => ({
+    pages: pages.slice(0, pageCount),
+    pageParams: pageParams.slice(0, pageCount),
+  }));
+  return queryClient.invalidateQueries({ queryKey: discoveryKeys.memberLists });
+}
+
+/** Removes `userId` from every cached list, and marks the profile unavailable. */
+export function removeCachedMember(
+  queryClient: QueryClient,
+  userId: string,
+): void {
+  const isOther = (entry: NearbyEntry): boolean => entry.userId !== userId;
+  updateMemberLists(queryClient, data => {
+    if (data.pages.every(page => page.results.every(isOther))) {
+      return data;
+    }
+    const pages = data.pages.map(page => ({
+      ...page,
+      results: page.results.filter(isOther),
+      totalCount: page.totalCount && page.totalCount - 1,
+    }));
+    return { ...data, pages };
+  });
+  queryClient.setQueryData(discoveryKeys.getProfile(userId), null);
+}
+
+/**
+ * For a block or unblock in either direction. The event names no member, so
+ * mounted queries are refetched and unmounted profiles and cities are dropped.
+ */
+export function refreshVisibility(queryClient: QueryClient): void {
+  for (const queryKey of [discoveryKeys.profiles, discoveryKeys.cityMembers]) {
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+  }
+  runDetached(
+    'Refreshing visibility',
+    Promise.all([
+      queryClient.invalidateQueries({ queryKey: discoveryKeys.profiles }),
+      refreshMemberLists(queryClient, MAX_REFETCH_PAGE_COUNT),
+    ]),
+  );
+}
