@@ -40,6 +40,8 @@ module.exports = {
   ignorePatterns: ['/.local', '/backend/.venv', '/src/api/schema.ts', 'vendor'],
   rules: {
     'no-empty': 'error',
+    // React Navigation and react-error-boundary take render props.
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [
