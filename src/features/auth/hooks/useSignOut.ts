@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useDialogs } from '../../../components/DialogProvider';
 import { useRuntime } from '../../../context/RuntimeContext';
 import { useHasUnsentMessages } from '../../chat/hooks/useHasUnsentMessages';
+import { useHasReportDraft } from '../../reports/hooks/useHasReportDraft';
 import { useHasActiveShare } from '../../safety/hooks/useShares';
 
 /** Signs out after a confirmation that lists what would be lost. */
@@ -14,6 +15,7 @@ export function useSignOut(): () => Promise<void> {
       'Your contacts will stop getting your live location.',
     useHasUnsentMessages() &&
       'Messages that haven’t been sent will be deleted.',
+    useHasReportDraft() && 'Your unsent report will be deleted.',
   ].filter(Boolean);
 
   return async function signOut() {

@@ -1,0 +1,42 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+
+import { Banner } from '../../../components/Banner';
+import { useRuntime, useSessionState } from '../../../context/RuntimeContext';
+
+/** Says why the member is signed out, unless they chose it. */
+export function SignOutNotice() {
+  const { signOutReason } = useSessionState();
+  const { supportEmail } = useRuntime().config;
+  switch (signOutReason) {
+    case 'banned':
+      return (
+        <Banner
+          icon={Ban}
+          color="dangerText"
+          title="Your account was banned"
+          message={`Our team found that it broke the community rules. If that’s a mistake, write to ${supportEmail}.`}
+        />
+      );
+    case 'expired':
+      return (
+        <Banner
+          icon={Clock}
+          title="Your session has ended"
+          message="Sign in again to continue. Anything you hadn’t sent is still on this phone."
+        />
+      );
+    case 'deleted':
+      return (
+        <Banner
+          icon={CircleCheck}
+          color="success"
+          title="Your account was deleted"
+          message="No one can see your profile now. It’s erased for good within 30 days."
+        />
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,23 @@
+import { useForm } from 'react-hook-form';
+
+import { createSession } from '../../../api/auth';
+import { applyServerError } from '../../../api/formErrors';
+import { useRuntime } from '../../../context/RuntimeContext';
+
+export function useSignInForm() {
+  const { publicHttp, session } = useRuntime();
+  const form = useForm({
+    defaultValues: { email: '', password: '' },
+  });
+
+  const submit = form.handleSubmit(async ({ email, password }) => {
+    try {
+      const credentials = { email: email.trim(), password };
+      await session.signIn(await createSession(publicHttp, credentials));
+    } catch (error) {
+      applyServerError(error, form.setError, ['email', 'password']);
+    }
+  });
+
+  return { form, submit: () => submit() };
+}

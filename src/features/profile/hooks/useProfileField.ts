@@ -1,0 +1,18 @@
+import { useController, useFormContext } from 'react-hook-form';
+
+import type { ProfileValues } from '../lib/profileValues';
+
+/** One field of the enclosing profile form. A change clears its error. */
+export function useProfileField<Name extends keyof ProfileValues>(name: Name) {
+  const { clearErrors } = useFormContext<ProfileValues>();
+  const { field, fieldState } = useController<ProfileValues, Name>({ name });
+  return {
+    ref: field.ref,
+    value: field.value,
+    error: fieldState.error?.message,
+    setValue(value: ProfileValues[Name]): void {
+      clearErrors(name);
+      field.onChange(value);
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import type { Me } from '../../../api/types';
+import { runDetached } from '../../../lib/logError';
+import type { Account } from '../../../session/Account';
+import type { StoredValueDefinition } from '../../../storage/StoredValue';
+import { getProfileValues, type ProfileValues } from './profileValues';
+
+export const SETUP_STEPS = [
+  'BirthDate',
+  'Name',
+  'Photos',
+  'Bio',
+  'Interests',
+  'Location',
+] as const;
+
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
+export interface SetupDraft {
+  step: SetupStep;
+  values: ProfileValues;
+}
+
+/** Null before setup starts and after its last step. */
+export const storedSetupDraft: StoredValueDefinition<SetupDraft | null> = {
+  name: 'setupDraft',
+  initialValue: null,
+  isUnsent: true,
+};
+
+/** The server unpublishes a profile when a moderator removes its last photo. */
+export function isProfileUnpublished(me: Me): boolean {
+  return !me.hasProfile && me.displayName !== '';
+}
+
+export function getSetupDraft(account: Account): SetupDraft {
+  const me = account.me.get();
+  return (
+    account.storage.open(storedSetupDraft).get() ?? {
+      step: getFirstUnansweredStep(me),
+      values: getProfileValues(me),
+    }
+  );
+}
+
+export function updateSetupDraft(
+  account: Account,
+  changes: Partial<SetupDraft>,
+): void {
+  const draft = { ...getSetupDraft(account), ...changes };
+  runDetached(
+    'Storing the setup draft',
+    account.storage.open(storedSetupDraft).set(draft),
+  );
+}
+
+export function finishSetup(account: Account): void {
+  runDetached(
+    'Finishing setup',
+    account.storage.open(storedSetupDraft).set(null),
+  );
+}
+
+function getFirstUnansweredStep(me: Me): SetupStep {
+  if (me.birthDate === null) {
+    return 'BirthDate';
+  }
+  return isProfileUnpublished(me) ? 'Photos' : 'Name';
+}

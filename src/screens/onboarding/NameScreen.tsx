@@ -1,0 +1,48 @@
+import Eye from 'lucide-react-native/icons/eye';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { Card } from '../../components/Card';
+import { useMe } from '../../context/AccountContext';
+import { Fact } from '../../features/auth/components/Fact';
+import { NameField } from '../../features/profile/components/ProfileTextFields';
+import { SetupScreen } from '../../features/profile/components/SetupScreen';
+import {
+  normalizeLine,
+  type ProfileValues,
+} from '../../features/profile/lib/profileValues';
+import { formatNameAndAge } from '../../lib/text';
+import type { OnboardingScreenProps } from '../../navigation/OnboardingNavigator';
+
+export function NameScreen({ navigation }: OnboardingScreenProps) {
+  const { age } = useMe();
+  const { control, trigger } = useFormContext<ProfileValues>();
+  const name = normalizeLine(useWatch({ control, name: 'displayName' }));
+
+  async function submit(): Promise<void> {
+    if (await trigger('displayName')) {
+      navigation.navigate('Photos');
+    }
+  }
+
+  return (
+    <SetupScreen
+      step="Name"
+      title="What’s your name?"
+      subtitle="A first name or nickname is enough."
+      action={{ label: 'Continue', onPress: submit }}
+    >
+      <NameField autoFocus enterKeyHint="next" onSubmitEditing={submit} />
+      <Card>
+        <Fact
+          icon={Eye}
+          title={
+            name !== '' && age !== null
+              ? `You’ll appear as ${formatNameAndAge(name, age)}`
+              : 'Shown beside your photo'
+          }
+          message="You can change your name later."
+        />
+      </Card>
+    </SetupScreen>
+  );
+}
