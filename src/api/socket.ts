@@ -33,6 +33,7 @@ export interface ClientEvents {
   };
 }
 
+type HandshakeError = Error & { data?: Schemas['Error'] };
 type RefusalCode = Schemas['ErrorCode'] | Schemas['RevocationReason'];
 
 /**
@@ -70,7 +71,7 @@ export class SocketClient {
         this.scheduleReconnect();
       }
     });
-    this.socket.on('connect_error', (error: Error & { data?: ApiError }) => {
+    this.socket.on('connect_error', (error: HandshakeError) => {
       if (!this.socket.active) {
         this.scheduleReconnect();
         this.handleRefusal(error.data?.code);

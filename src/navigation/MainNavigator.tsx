@@ -7,6 +7,7 @@ import { useSafetyServices } from '../features/safety/hooks/useSafetyServices';
 import { useNotificationNavigation } from '../notifications/useNotificationNavigation';
 import { AboutScreen } from '../screens/main/AboutScreen';
 import { BlockedUsersScreen } from '../screens/main/BlockedUsersScreen';
+import { ChatRequestsScreen } from '../screens/main/ChatRequestsScreen';
 import { ChatScreen } from '../screens/main/ChatScreen';
 import { CityFilterScreen } from '../screens/main/CityFilterScreen';
 import { CommunityRulesScreen } from '../screens/main/CommunityRulesScreen';
@@ -50,6 +51,7 @@ export function MainNavigator() {
         />
         <Stack.Screen name="Geofences" component={GeofencesScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="ChatRequests" component={ChatRequestsScreen} />
         <Stack.Screen
           name="Panic"
           component={PanicScreen}

@@ -34,6 +34,7 @@ export type MainStackParamList = {
 
   /** A thread is identified by the other member. */
   Chat: { userId: string; preview?: MemberPreview };
+  ChatRequests: undefined;
 
   Panic: undefined;
   ShareLocation: undefined;

@@ -1,0 +1,118 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { View } from 'react-native';
+
+import { useDialogs } from '../../../components/DialogProvider';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import {
+  useDateFormatters,
+  useGateways,
+} from '../../../context/RuntimeContext';
+import { runDetached } from '../../../lib/logError';
+import {
+  applyOpacity,
+  createThemedStyles,
+  radius,
+  spacing,
+  targetSize,
+} from '../../../theme';
+import { useCopyText } from '../hooks/useCopyText';
+import type { MessageRow } from '../lib/threadRows';
+import { STATUS_LABELS, StatusIcon } from './StatusIcon';
+
+interface MessageBubbleProps {
+  row: MessageRow;
+  peerName: string;
+}
+
+export function MessageBubble({ row, peerName }: MessageBubbleProps) {
+  const styles = useStyles();
+  const dialogs = useDialogs();
+  const copyText = useCopyText();
+  const { haptics } = useGateways();
+  const { formatDate, formatTime } = useDateFormatters();
+  const { body, sentAt, status } = row;
+  const isOwn = status !== 'received';
+  const isDelivered = status === 'sent' || status === 'read';
+  const time = formatTime(sentAt);
+
+  async function openMenu(): Promise<void> {
+    haptics.trigger('selection');
+    const shouldCopy = await dialogs.choose({
+      title: isOwn ? 'Your message' : `Message from ${peerName}`,
+      message: `${formatDate(sentAt)}, ${time}`,
+      options: [{ value: true, label: 'Copy', icon: Copy }],
+    });
+    if (shouldCopy) {
+      copyText(body);
+    }
+  }
+
+  return (
+    <View style={[styles.row, isOwn && styles.ownRow]}>
+      <Touchable
+        aria-label={
+          isOwn
+            ? `You: ${body}, ${time}, ${STATUS_LABELS[status]}`
+            : `${peerName}: ${body}, ${time}`
+        }
+        accessibilityActions={[{ name: 'copy', label: 'Copy' }]}
+        onAccessibilityAction={() => copyText(body)}
+        onLongPress={() => runDetached('Opening the message menu', openMenu())}
+        style={[
+          styles.bubble,
+          styles[status],
+          isOwn ? styles.ownTail : styles.peerTail,
+          !row.startsGroup && (isOwn ? styles.ownJoint : styles.peerJoint),
+        ]}
+      >
+        <Text color={isDelivered ? 'onFill' : 'text'}>{body}</Text>
+      </Touchable>
+      {row.showsStatus && status !== 'refused' && (
+        <View aria-hidden style={styles.status}>
+          <Text variant="caption" color="textSecondary">
+            {status === 'pending' ? STATUS_LABELS.pending : time}
+          </Text>
+          {isOwn && <StatusIcon status={status} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
+  row: {
+    alignItems: 'flex-start',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  ownRow: { alignItems: 'flex-end' },
+  bubble: {
+    justifyContent: 'center',
+    maxWidth: '72%',
+    minWidth: targetSize.sm,
+    minHeight: targetSize.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm + spacing.xxs,
+    borderRadius: radius.xl,
+  },
+  received: {
+    backgroundColor:
+      colorScheme === 'dark' ? colors.surfaceRaised : colors.surface,
+  },
+  pending: { backgroundColor: applyOpacity(colors.primary, 0.4) },
+  refused: { backgroundColor: applyOpacity(colors.dangerText, 0.2) },
+  sent: { backgroundColor: colors.primary },
+  read: { backgroundColor: colors.primary },
+  ownTail: { borderBottomRightRadius: radius.sm },
+  peerTail: { borderBottomLeftRadius: radius.sm },
+  ownJoint: { borderTopRightRadius: radius.sm },
+  peerJoint: { borderTopLeftRadius: radius.sm },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+}));

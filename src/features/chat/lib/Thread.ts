@@ -1,0 +1,169 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { fetchMessages, type Message } from '../../../api/conversations';
+import type { HttpClient } from '../../../api/httpClient';
+import { runDetached } from '../../../lib/logError';
+import { coalesce } from './coalesce';
+import type { ConversationList } from './ConversationList';
+import {
+  findGap,
+  hasOlderMessages,
+  hasRecentHistory,
+  mergeMessages,
+} from './messageHistory';
+
+export interface ThreadState {
+  /** Oldest first. */
+  messages: Message[];
+  /** True once the first `sync` has succeeded or failed. */
+  hasSettled: boolean;
+  /** True when a block, ban or deletion hid the conversation. */
+  isRemoved: boolean;
+  /** Why the last request failed. */
+  error: unknown;
+}
+
+/** The loaded history of the conversation with the member `userId`. */
+export class Thread {
+  readonly store: StoreApi<ThreadState>;
+
+  private openCount = 0;
+  private olderCursor?: string;
+  private isLoadingOlder = false;
+
+  constructor(
+    readonly userId: string,
+    storedMessages: Message[],
+    private readonly http: HttpClient,
+    private readonly conversations: ConversationList,
+  ) {
+    this.store = createStore<ThreadState>(() => ({
+      messages: storedMessages,
+      hasSettled: false,
+      isRemoved: false,
+      error: null,
+    }));
+  }
+
+  getMessages(): Message[] {
+    return this.store.getState().messages;
+  }
+
+  isOpen(): boolean {
+    return this.openCount > 0;
+  }
+
+  /** Keeps the thread current for a screen. Returns the function that closes it. */
+  open(): () => void {
+    const release = this.conversations.retain(this.userId);
+    this.openCount += 1;
+    runDetached('Loading a thread', this.sync());
+    return () => {
+      this.openCount -= 1;
+      release();
+    };
+  }
+
+  /** Adds a live message, and fetches any that its `sequence` shows to be missing. */
+  addMessage(message: Message): void {
+    this.merge([message]);
+    if (findGap(this.getMessages()) !== undefined) {
+      runDetached(
+        'Catching up',
+        this.recordError(() => this.fillGap()),
+      );
+    }
+  }
+
+  setRemoved(isRemoved: boolean): void {
+    if (isRemoved) {
+      this.olderCursor = undefined;
+      this.store.setState({ isRemoved, messages: [] });
+    } else if (this.store.getState().isRemoved) {
+      this.store.setState({ isRemoved });
+    }
+  }
+
+  readonly sync = coalesce(() =>
+    this.recordError(async () => {
+      await Promise.all([
+        this.conversations.refreshOne(this.userId),
+        this.loadRecentHistory(),
+      ]);
+      // The refresh may have found the conversation, or newer messages.
+      await this.loadRecentHistory();
+    }).finally(() => this.store.setState({ hasSettled: true })),
+  );
+
+  async loadOlder(): Promise<void> {
+    if (this.isLoadingOlder || !hasOlderMessages(this.getMessages())) {
+      return;
+    }
+    this.isLoadingOlder = true;
+    await this.recordError(() => this.fetchOlderPage()).finally(() => {
+      this.isLoadingOlder = false;
+    });
+  }
+
+  private async loadRecentHistory(): Promise<void> {
+    await this.fillGap();
+    if (!hasRecentHistory(this.getMessages())) {
+      await this.fetchOlderPage();
+    }
+  }
+
+  private readonly fillGap = coalesce(async () => {
+    const messages = this.getMessages();
+    const afterSequence = findGap(messages);
+    if (afterSequence === undefined) {
+      return;
+    }
+    const { results, nextCursor } = await fetchMessages(
+      this.http,
+      messages[0].conversationId,
+      { afterSequence },
+    );
+    this.merge(results);
+    // When one page does not close the gap, the rest loads as older history.
+    if (nextCursor !== null) {
+      const oldestSequence = results[results.length - 1].sequence;
+      this.olderCursor = undefined;
+      this.store.setState(state => ({
+        messages: state.messages.filter(
+          ({ sequence }) => sequence >= oldestSequence,
+        ),
+      }));
+    }
+  });
+
+  /** Stored messages have no cursor, so this skips pages that are already known. */
+  private async fetchOlderPage(): Promise<void> {
+    const [oldest] = this.getMessages();
+    do {
+      const page = await fetchMessages(this.http, oldest.conversationId, {
+        cursor: this.olderCursor,
+      });
+      this.olderCursor = page.nextCursor ?? undefined;
+      this.merge(page.results);
+    } while (this.olderCursor && this.getMessages()[0] === oldest);
+  }
+
+  private merge(incoming: Message[]): void {
+    const state = this.store.getState();
+    const messages = mergeMessages(state.messages, incoming);
+    // A late response must not restore the messages of a removed thread.
+    if (messages !== state.messages && !state.isRemoved) {
+      this.store.setState({ messages });
+    }
+  }
+
+  private async recordError(request: () => Promise<void>): Promise<void> {
+    this.store.setState({ error: null });
+    try {
+      await request();
+    } catch (error) {
+      this.store.setState({ error });
+      throw error;
+    }
+  }
+}
