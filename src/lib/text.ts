@@ -1,6 +1,6 @@
-/** The length that the server enforces: code points of the trimmed text. */
+/** The length that the server enforces: code points of the trimmed NFC text. */
 export function countCharacters(text: string): number {
-  return Array.from(text.trim()).length;
+  return Array.from(text.trim().normalize('NFC')).length;
 }
 
 /** A key under which texts that differ in case, accents or spacing are equal. */

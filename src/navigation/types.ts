@@ -45,7 +45,11 @@ export type MainStackParamList = {
   CountryPicker: undefined;
 
   Report: { subject?: ReportSubject } | undefined;
-  ReportSubmitted: { caseId: string; blockedName?: string };
+  ReportSubmitted: {
+    caseId: string;
+    subject?: ReportSubject;
+    blockResult?: 'blocked' | 'failed';
+  };
   ReportCases: undefined;
 
   ProfilePreview: undefined;

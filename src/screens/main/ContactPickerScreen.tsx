@@ -9,7 +9,7 @@ import { useToasts } from '../../components/ToastProvider';
 import { usePermissionStatus } from '../../context/RuntimeContext';
 import { AddressBookList } from '../../features/safety/components/AddressBookList';
 import { useNumberChoice } from '../../features/safety/hooks/useNumberChoice';
-import { usePermissionPrompt } from '../../features/safety/hooks/usePermissionPrompt';
+import { usePermissionPrompt } from '../../context/usePermissionPrompt';
 import { useAddTrustedContact } from '../../features/safety/hooks/useTrustedContacts';
 import type { DeviceContact } from '../../gateways';
 import type { MainScreenProps } from '../../navigation/types';

@@ -11,7 +11,7 @@ import { usePermissionStatus } from '../../../context/RuntimeContext';
 import type { DeviceContact } from '../../../gateways';
 import { spacing, targetSize } from '../../../theme';
 import { useAddressBook } from '../hooks/useAddressBook';
-import { usePermissionPrompt } from '../hooks/usePermissionPrompt';
+import { usePermissionPrompt } from '../../../context/usePermissionPrompt';
 import { searchAddressBook } from '../lib/addressBook';
 import { SearchableList } from './SearchableList';
 

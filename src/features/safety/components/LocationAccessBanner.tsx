@@ -2,7 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 
 import { Banner } from '../../../components/Banner';
 import { usePermissionStatus } from '../../../context/RuntimeContext';
-import { usePermissionPrompt } from '../hooks/usePermissionPrompt';
+import { usePermissionPrompt } from '../../../context/usePermissionPrompt';
 
 /** Asks for location ahead of time, so that no prompt interrupts a panic. */
 export function LocationAccessBanner() {

@@ -1,10 +1,11 @@
+// The default metadata checks only length, and accepts a missing area code.
 import {
   getCountries,
   getCountryCallingCode,
   isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/max';
 
 import { foldText } from '../../../lib/text';
 import { getCountryName } from './countries';

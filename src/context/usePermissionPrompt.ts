@@ -1,9 +1,6 @@
-import {
-  usePermissionStatus,
-  useRuntime,
-} from '../../../context/RuntimeContext';
-import type { PermissionName } from '../../../gateways';
-import { runDetached } from '../../../lib/logError';
+import { usePermissionStatus, useRuntime } from './RuntimeContext';
+import type { PermissionName } from '../gateways';
+import { runDetached } from '../lib/logError';
 
 /** The one action that can grant `name`: the system prompt, or else Settings. */
 export function usePermissionPrompt(
