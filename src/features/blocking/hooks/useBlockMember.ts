@@ -3,16 +3,19 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createBlock } from '../../../api/blocks';
 import { useAccount } from '../../../context/AccountContext';
 import { runDetached } from '../../../lib/logError';
+import { createChat } from '../../chat/lib/Chat';
 import { removeCachedMember } from '../../discovery/lib/discoveryCache';
 
 /** Blocks the member whose id is the mutation's variable, without a confirmation. */
 export function useBlockMember(): UseMutationResult<void, Error, string> {
-  const { http, queryClient } = useAccount();
+  const account = useAccount();
+  const { http, queryClient } = account;
   return useMutation({
     mutationFn: userId => createBlock(http, userId),
     onSuccess: (_, userId) => {
       removeCachedMember(queryClient, userId);
-      // Includes the conversations: the socket may be down and miss the event.
+      account.getService(createChat).forgetMember(userId);
+      // The socket may be down, so `visibility:update` is not relied on.
       runDetached('Refetching after a block', queryClient.invalidateQueries());
     },
   });

@@ -35,7 +35,9 @@ export function useConfirmBlock(): (member: BlockTarget) => Promise<boolean> {
     try {
       await blockMember(userId);
     } catch (error) {
-      toasts.showFailure(`${name} isn’t blocked yet. ${getErrorMessage(error)}`);
+      toasts.showFailure(
+        `${name} isn’t blocked yet. ${getErrorMessage(error)}`,
+      );
       return false;
     }
     haptics.trigger('success');

@@ -15,7 +15,10 @@ export const discoveryKeys = {
 /** A refetch requests every loaded page, so a longer list is not refetched. */
 export const MAX_REFETCH_PAGE_COUNT = 3;
 
-type MemberListData = InfiniteData<Page<NearbyEntry> & { totalCount?: number }>;
+/** Only the nearby list has a `totalCount`. */
+export type MemberPage = Page<NearbyEntry> & { totalCount?: number };
+
+type MemberListData = InfiniteData<MemberPage>;
 
 function updateMemberLists(
   queryClient: QueryClient,

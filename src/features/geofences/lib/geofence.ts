@@ -1,9 +1,11 @@
 import type { Coordinates } from '../../../gateways';
 import { getDistanceMeters, offsetPosition } from '../../../lib/distance';
 import { createRandomPoints } from '../../../lib/randomPoint';
+import { countCharacters, foldText } from '../../../lib/text';
 
 export const MAX_GEOFENCE_COUNT = 3;
-export const MAX_GEOFENCE_NAME_LENGTH = 20;
+const MAX_NAME_LENGTH = 20;
+const SUGGESTED_NAMES = ['Home', 'Work'];
 const GEOFENCE_RADIUS_METERS = 600;
 const MAX_OFFSET_METERS = 300;
 /** The largest offset plus GPS error; leaves 200 m to the geofence's edge. */
@@ -49,5 +51,30 @@ export function chooseCenter(
       east: x * MAX_OFFSET_METERS,
       north: y * MAX_OFFSET_METERS,
     })
+  );
+}
+
+function isNameTaken(name: string, geofences: Geofence[]): boolean {
+  return geofences.some(geofence => foldText(geofence.name) === foldText(name));
+}
+
+export function suggestGeofenceName(geofences: Geofence[]): string {
+  return SUGGESTED_NAMES.find(name => !isNameTaken(name, geofences)) ?? '';
+}
+
+/** Returns true, or the sentence that the member sees. */
+export function validateGeofenceName(
+  name: string,
+  geofences: Geofence[],
+): true | string {
+  const length = countCharacters(name);
+  if (length === 0) {
+    return 'Give this place a name.';
+  }
+  if (length > MAX_NAME_LENGTH) {
+    return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
+  }
+  return (
+    !isNameTaken(name, geofences) || 'You already have a place by this name.'
   );
 }
