@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   texts: { gap: spacing.sm, maxWidth: 320 },
-  action: { paddingHorizontal: spacing.xxl },
+  action: { paddingHorizontal: spacing.xl },
 });

@@ -59,6 +59,7 @@ function ListRowContent({
         (icon && <IconDisc icon={icon} size="sm" color={discColor} />)}
       <View style={styles.texts}>
         <Text
+          align="left"
           weight={subtitle ? 'semibold' : 'medium'}
           color={isDestructive ? 'dangerText' : 'text'}
         >

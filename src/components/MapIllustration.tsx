@@ -24,17 +24,18 @@ export function MapIllustration({
   style,
 }: MapIllustrationProps) {
   const { colors } = useTheme();
+  const circleStyle = {
+    strokeColor: colors.primaryText,
+    isDashed: false,
+    fillColor: applyOpacity(colors.primary, 0.08),
+    outsideColor: colors.mapOutside,
+  };
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <PlainMapCanvas
         radiusPoints={radiusPoints}
         insets={insets}
-        circleStyle={{
-          strokeColor: colors.primaryText,
-          isDashed: false,
-          fillColor: applyOpacity(colors.primary, 0.08),
-          outsideColor: colors.mapOutside,
-        }}
+        circleStyle={circleStyle}
         markers={[
           { id: 'own', x: 0, y: 0, element: <OwnPositionDot /> },
           ...markers,

@@ -5,9 +5,8 @@ import {
 } from '@react-navigation/native';
 import { useContext } from 'react';
 
-import { AccountContext, useMe } from '../context/AccountContext';
+import { AccountContext } from '../context/AccountContext';
 import { useIsOnboardingComplete } from '../features/profile/hooks/useIsOnboardingComplete';
-import { IneligibleScreen } from '../screens/onboarding/IneligibleScreen';
 import { useTheme } from '../theme';
 import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';
@@ -32,10 +31,6 @@ export function RootNavigator() {
 }
 
 function SignedInNavigator() {
-  const me = useMe();
   const isOnboardingComplete = useIsOnboardingComplete();
-  if (me.status === 'ineligible') {
-    return <IneligibleScreen />;
-  }
   return isOnboardingComplete ? <MainNavigator /> : <OnboardingNavigator />;
 }

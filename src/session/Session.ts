@@ -77,6 +77,9 @@ export class Session {
     const { imagePicker, notifications } = this.device.gateways;
     const isForced = reason === 'expired' || reason === 'banned';
     await account.storage.erase({ keepUnsent: isForced });
+    if (reason === 'deleted') {
+      await account.eraseLastingData();
+    }
     await notifications.cancelAllNotifications();
     if (!isForced) {
       await imagePicker.deleteAllImages();

@@ -78,8 +78,8 @@ function CallOptions({ gateways, onDial }: CallOptionsProps) {
         </Text>
         {local && (
           <Text color="textSecondary" align="center">
-            Your phone’s time zone and region differ. Call the number for the
-            country that you’re in.
+            Your phone’s time zone and region differ. Choose the country you’re
+            in now.
           </Text>
         )}
       </View>

@@ -32,7 +32,12 @@ export function PanicCard({ onPress }: { onPress(): void }) {
         <Text variant="headline" color="onFill">
           Panic
         </Text>
-        <Text variant="footnote" weight="semibold" color="onFill">
+        <Text
+          variant="footnote"
+          weight="semibold"
+          color="onFill"
+          maxFontSizeMultiplier={1.4}
+        >
           {DESCRIPTION}
         </Text>
       </View>

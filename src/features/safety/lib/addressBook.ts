@@ -1,4 +1,5 @@
 import type { DeviceContact } from '../../../gateways';
+import { extractDigits } from '../../../lib/digits';
 import { foldText } from '../../../lib/text';
 import { normalizePhoneNumber } from './phoneNumbers';
 
@@ -60,8 +61,4 @@ export function listNumberChoices(
     }
   }
   return [...choices.values()];
-}
-
-function extractDigits(text: string): string {
-  return text.replace(/\D/g, '');
 }

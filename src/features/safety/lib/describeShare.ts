@@ -47,5 +47,5 @@ export function describeDelivery(
 export function describeTextStatus({ textStatus }: LocalShare): string {
   return textStatus === 'composerUnavailable'
     ? 'This phone can’t send texts. Share the link with another app.'
-    : 'Contacts get the link only when you send the text.';
+    : 'Contacts get the link when you send it.';
 }
