@@ -1,3 +1,4 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { v4, v5 } from 'uuid';
 
 import type { ReportCategory } from '../../../api/reports';
@@ -13,6 +14,11 @@ export interface ReportDraft {
   screenshots: LocalImage[];
   shouldBlock: boolean;
 }
+
+/** A draft that has passed the form's validation. */
+export type ValidDraft = ReportDraft & { category: ReportCategory };
+
+export type DraftForm = UseFormReturn<ReportDraft, unknown, ValidDraft>;
 
 /** Most recently edited first. Holds only drafts for which `hasContent` is true. */
 export const storedReportDrafts: StoredValueDefinition<ReportDraft[]> = {

@@ -1,0 +1,16 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { cursorPagination, flattenPages } from '../../../api/pagination';
+import { fetchReportCandidates } from '../../../api/reports';
+import { useAccount } from '../../../context/AccountContext';
+
+/** `data` holds the members of recent conversations, latest message first. */
+export function useReportCandidates() {
+  const { http } = useAccount();
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: ['reportCandidates'],
+    queryFn: ({ pageParam }) => fetchReportCandidates(http, pageParam),
+    select: flattenPages,
+  });
+}
