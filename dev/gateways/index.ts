@@ -6,4 +6,3 @@ export {
 } from './deviceState';
 export { buildLocalImage } from './fakeImagePicker';
 export { FIX_INTERVAL_MS } from './fakeLocation';
-export { offsetPosition } from './offsetPosition';

@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { default as CITIES } from '../../dev/demo/cities.json';
-export { offsetPosition } from '../../dev/gateways';
+export { offsetPosition } from '../../src/lib/distance';
 export { findRows, updateRows } from './database';
 export { API_URL } from './environment';
 export { createEmail, readMail, readMailedCode } from './mail';

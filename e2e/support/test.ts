@@ -4,8 +4,9 @@ import {
   type BrowserContext,
 } from '@playwright/test';
 
-import { offsetPosition, START_POSITION } from '../../dev/gateways';
+import { START_POSITION } from '../../dev/gateways';
 import type { Coordinates } from '../../src/gateways';
+import { offsetPosition } from '../../src/lib/distance';
 import { writeContactSheet } from './contactSheet';
 import {
   createMember,

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
+import { offsetPosition } from '../../../src/lib/distance';
 import cities from '../../demo/cities.json';
 import { START_POSITION, type FakeDevice } from '../../gateways';
-import { offsetPosition } from '../../gateways/offsetPosition';
 import { NumberField, Toggle } from '../fields';
 
 const STEP_METERS = 100;
