@@ -7,6 +7,8 @@ from rest_framework.test import APIClient
 from nearish.accounts.tests.factories import SessionFactory, UserFactory
 from nearish.accounts.tokens import issue_tokens
 
+pytest_plugins = ["testing.sockets"]
+
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 

@@ -1808,28 +1808,23 @@ components:
       - recordedAt
     LiveShare:
       type: object
+      description: For an unknown token, `displayName`, `kind` and `expiresAt` are
+        absent.
       properties:
         state:
           $ref: '#/components/schemas/LiveState'
         displayName:
-          type:
-          - string
-          - 'null'
+          type: string
         kind:
           $ref: '#/components/schemas/ShareKind'
         expiresAt:
-          type:
-          - string
-          - 'null'
+          type: string
           format: date-time
         location:
           oneOf:
           - $ref: '#/components/schemas/LiveLocation'
           - type: 'null'
       required:
-      - displayName
-      - expiresAt
-      - kind
       - location
       - state
     LiveState:
@@ -1887,7 +1882,6 @@ components:
           type:
           - integer
           - 'null'
-          readOnly: true
         displayName:
           type: string
         bio:
@@ -1904,6 +1898,12 @@ components:
           type: boolean
         verificationStatus:
           $ref: '#/components/schemas/VerificationStatus'
+        reviewedPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The badge is removed when none of these photos remains.
         hasProfile:
           type: boolean
         usesGeofences:
@@ -1923,6 +1923,7 @@ components:
       - id
       - interests
       - photos
+      - reviewedPhotoIds
       - status
       - usesGeofences
       - verificationStatus

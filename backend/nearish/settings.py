@@ -8,6 +8,8 @@ import django_stubs_ext
 import environ
 from django.core.exceptions import ImproperlyConfigured
 
+from nearish.moderation.console import theme
+
 django_stubs_ext.monkeypatch()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -110,6 +112,7 @@ SESSION_COOKIE_PATH = CSRF_COOKIE_PATH = CONSOLE_PATH
 SESSION_COOKIE_AGE = 12 * 60 * 60
 LOGIN_REDIRECT_URL = CONSOLE_PATH
 OTP_TOTP_ISSUER = "Nearish"
+UNFOLD = theme.UNFOLD
 
 # Database and files
 
@@ -232,7 +235,5 @@ LOGGING = {
     "loggers": {
         "django": {"handlers": [], "level": "INFO"},
         "django.request": {"level": "ERROR"},
-        "uvicorn": {"handlers": [], "propagate": True},
-        "uvicorn.access": {"handlers": [], "propagate": True},
     },
 }

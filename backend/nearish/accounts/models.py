@@ -5,6 +5,8 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
+from nearish.accounts.age import calculate_profile_age
+
 
 class UserStatus(models.TextChoices):
     ACTIVE = "active"
@@ -46,6 +48,8 @@ class User(AbstractBaseUser):
     verification_status = models.CharField(
         max_length=8, choices=VerificationStatus, default=VerificationStatus.NONE
     )
+    # The photos that a moderator compared with the selfie; empty unless verified.
+    reviewed_photo_ids = ArrayField(models.UUIDField(), default=list)
     hidden = models.BooleanField(default=True)
     uses_geofences = models.BooleanField(default=False)
 
@@ -54,6 +58,7 @@ class User(AbstractBaseUser):
     USERNAME_FIELD = "email"
 
     class Meta:
+        verbose_name = "member"
         indexes = [
             models.Index(
                 fields=["deleted_at"],
@@ -65,12 +70,21 @@ class User(AbstractBaseUser):
     def __str__(self) -> str:
         return self.display_name or self.email or "Deleted member"
 
+    @property
+    def age(self) -> int | None:
+        if self.birth_date is None:
+            return None
+        return calculate_profile_age(self.birth_date, timezone.localdate())
+
     # Not `is_verified`: django-otp sets that attribute on a moderator.
     @property
     def has_badge(self) -> bool:
         return self.verification_status == VerificationStatus.VERIFIED
 
-    # The admin calls these two. All moderators have the same permissions.
+    # The admin calls these three. All moderators have the same permissions.
+    def get_full_name(self) -> str:
+        return self.display_name
+
     def has_perm(self, perm: str, obj: object = None) -> bool:
         return self.is_staff
 

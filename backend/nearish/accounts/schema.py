@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 
 
-class BearerAuthenticationScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]
+class BearerAuthenticationScheme(OpenApiAuthenticationExtension):
     target_class = "nearish.accounts.authentication.BearerAuthentication"
     name = "accessToken"
 

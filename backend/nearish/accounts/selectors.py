@@ -1,4 +1,4 @@
-from typing import Any
+from typing import Any, cast
 
 from django.utils import timezone
 
@@ -15,5 +15,5 @@ def build_export(*, user: User) -> dict[str, Any]:
         "sessions": [{"lastUsedAt": session.refreshed_at} for session in user.sessions.all()],
     }
     for _, sections in signals.export_requested.send(User, user=user):
-        export.update(sections)
+        export.update(cast("dict[str, Any]", sections))
     return export

@@ -4,10 +4,8 @@ from typing import Any
 from zoneinfo import ZoneInfo, available_timezones
 
 from django.contrib.auth.password_validation import validate_password
-from django.utils import timezone
 from rest_framework import serializers
 
-from nearish.accounts.age import calculate_profile_age
 from nearish.accounts.emails import normalize_email
 from nearish.accounts.models import User, UserStatus, VerificationStatus
 from nearish.accounts.passwords import normalize_password
@@ -127,7 +125,7 @@ class MeSerializer(serializers.Serializer[User]):
     email = serializers.EmailField()
     status = serializers.ChoiceField(UserStatus.choices)
     birthDate = serializers.DateField(source="birth_date", allow_null=True)
-    age = serializers.SerializerMethodField()
+    age = serializers.IntegerField(allow_null=True)
     displayName = serializers.CharField(source="display_name", allow_blank=True)
     bio = serializers.CharField(allow_blank=True)
     interests = serializers.ListField(child=serializers.CharField())
@@ -136,11 +134,11 @@ class MeSerializer(serializers.Serializer[User]):
     verificationStatus = serializers.ChoiceField(
         VerificationStatus.choices, source="verification_status"
     )
+    reviewedPhotoIds = serializers.ListField(
+        source="reviewed_photo_ids",
+        child=serializers.UUIDField(),
+        help_text="The badge is removed when none of these photos remains.",
+    )
     hasProfile = serializers.BooleanField(source="has_profile")
     usesGeofences = serializers.BooleanField(source="uses_geofences")
     createdAt = serializers.DateTimeField(source="created_at")
-
-    def get_age(self, user: User) -> int | None:
-        if user.birth_date is None:
-            return None
-        return calculate_profile_age(user.birth_date, timezone.localdate())

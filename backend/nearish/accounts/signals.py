@@ -6,7 +6,7 @@ the change. Receivers must be idempotent.
 
 from django.dispatch import Signal
 
-# The member signed out of one session, or a password reset ended all of them.
+# The member signed out of the session `session_id`, or a password reset ended all of them (None).
 signed_out = Signal()
 
 # `user.status` changed from active to ineligible, banned or deleted.
@@ -20,9 +20,6 @@ account_deleted = Signal()
 
 # The retention period after deletion ended; `user` is about to be deleted from the database.
 account_purging = Signal()
-
-# `user.photo_ids` changed.
-photos_changed = Signal()
 
 # The member requested a data export. Each receiver returns a dict of JSON-serializable sections.
 export_requested = Signal()

@@ -32,6 +32,7 @@ class ReportState(models.TextChoices):
 
 
 URGENT_CATEGORIES = (ReportCategory.THREAT, ReportCategory.UNDERAGE)
+QUEUE_ORDER = ("-is_urgent", "created_at")
 
 
 class Report(models.Model):
@@ -52,7 +53,9 @@ class Report(models.Model):
     is_name_disclosed = models.BooleanField(default=False)
     category = models.CharField(max_length=10, choices=ReportCategory)
     is_urgent = models.GeneratedField(
-        expression=models.Q(category__in=URGENT_CATEGORIES),
+        expression=models.ExpressionWrapper(
+            models.Q(category__in=URGENT_CATEGORIES), models.BooleanField()
+        ),
         output_field=models.BooleanField(),
         db_persist=True,
     )
@@ -69,7 +72,7 @@ class Report(models.Model):
     class Meta:
         indexes = [
             models.Index(
-                fields=["-is_urgent", "created_at"],
+                fields=QUEUE_ORDER,
                 condition=models.Q(closed_at=None),
                 name="report_queue",
             ),
@@ -93,7 +96,6 @@ class VerificationRequest(models.Model):
     state = models.CharField(
         max_length=8, choices=VerificationState, default=VerificationState.PENDING
     )
-    reviewed_photo_ids = ArrayField(models.UUIDField(), default=list)
     created_at = models.DateTimeField(default=timezone.now)
     reviewed_at = models.DateTimeField(null=True)
 
@@ -156,7 +158,7 @@ class AuditEntry(models.Model):
     created_at = models.DateTimeField(default=timezone.now, db_index=True)
 
     class Meta:
-        verbose_name_plural = "audit log"
+        verbose_name_plural = "audit entries"
 
     def __str__(self) -> str:
         return self.get_action_display()

@@ -6,17 +6,12 @@ from nearish.accounts import signals
 from nearish.accounts.models import User
 from nearish.moderation.selectors import select_own_reports
 from nearish.moderation.serializers import ReportSerializer, WarningSerializer
-from nearish.moderation.services.verification import cancel_verification, revoke_stale_badge
+from nearish.moderation.services.verification import cancel_verification
 
 
 @receiver(signals.account_deactivated)
 def handle_account_deactivated(user: User, **kwargs: Any) -> None:
     cancel_verification(user=user)
-
-
-@receiver(signals.photos_changed)
-def handle_photos_changed(user: User, **kwargs: Any) -> None:
-    revoke_stale_badge(user=user)
 
 
 @receiver(signals.export_requested)

@@ -9,7 +9,7 @@ from nearish.accounts.models import EmailRestriction, User, UserStatus
 from nearish.accounts.services.lifecycle import RETENTION_PERIOD
 from nearish.chat.models import Participant
 from nearish.core.pagination import decode_cursor, split_page
-from nearish.moderation.models import MemberWarning, Report
+from nearish.moderation.models import AuditEntry, MemberWarning, Report
 
 PAGE_SIZE = 50
 SNAPSHOT_FIELDS = ("message_snapshot", "profile_snapshot")
@@ -44,6 +44,11 @@ def list_report_candidates(*, user: User, cursor: str | None) -> tuple[list[Any]
 
 def select_unacknowledged_warnings(user: User) -> QuerySet[MemberWarning]:
     return user.warnings.filter(acknowledged_at=None).order_by("created_at")
+
+
+def select_audit_entries() -> QuerySet[AuditEntry]:
+    entries = AuditEntry.objects.select_related("moderator", "member", "report")
+    return entries.defer(*(f"report__{field}" for field in SNAPSHOT_FIELDS))
 
 
 def get_restriction(email_hash: str) -> UserStatus | None:

@@ -39,7 +39,6 @@ def send_code(*, email: str) -> None:
         send_code_email.apply_async(
             (email, code, CODE_LIFETIME // timedelta(minutes=1)),
             expires=CODE_LIFETIME.total_seconds(),
-            argsrepr="[redacted]",
         )
     except BrokerError as error:
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE) from error

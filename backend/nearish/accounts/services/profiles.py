@@ -5,9 +5,8 @@ from zoneinfo import ZoneInfo
 from django.db import transaction
 from django.utils import timezone
 
-from nearish.accounts import signals
 from nearish.accounts.age import MAXIMUM_AGE, MINIMUM_AGE, calculate_age
-from nearish.accounts.models import User, UserStatus
+from nearish.accounts.models import User, UserStatus, VerificationStatus
 from nearish.accounts.permissions import require_eligibility
 from nearish.accounts.services.lifecycle import restrict_email
 from nearish.core.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
@@ -66,7 +65,15 @@ def set_photos(*, user: User, photo_ids: list[UUID]) -> None:
     user.thumbnail_key = str(photo_ids[0]) if photo_ids else ""
     user.has_profile = bool(photo_ids)
     user.save(update_fields=["photo_ids", "thumbnail_key", "has_profile"])
-    signals.photos_changed.send(User, user=user)
+    if user.has_badge and not set(photo_ids) & set(user.reviewed_photo_ids):
+        set_verification_status(user=user, status=VerificationStatus.NONE)
+
+
+def set_verification_status(*, user: User, status: VerificationStatus) -> None:
+    """Set the status of the locked `user`; a badge vouches for the current photos."""
+    user.verification_status = status
+    user.reviewed_photo_ids = user.photo_ids if user.has_badge else []
+    user.save(update_fields=["verification_status", "reviewed_photo_ids"])
 
 
 @transaction.atomic

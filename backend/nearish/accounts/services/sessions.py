@@ -65,7 +65,7 @@ def reset_password(*, email: str, verification_code: str, password: str) -> Toke
         user.set_password(password)
         user.save(update_fields=["password"])
         user.sessions.all().delete()
-        signals.signed_out.send(User, user=user)
+        signals.signed_out.send(User, user=user, session_id=None)
         transaction.on_commit(partial(revoke_sockets, user.id, RevocationReason.SESSION_ENDED))
         transaction.on_commit(partial(PASSWORD_LIMIT.reset, email))
         return _start_session(user)
@@ -89,7 +89,7 @@ def sign_out(*, refresh: str) -> None:
         raise
     user, session_id = credentials.user, credentials.session_id
     Session.objects.filter(id=session_id).delete()
-    signals.signed_out.send(User, user=user)
+    signals.signed_out.send(User, user=user, session_id=session_id)
     transaction.on_commit(
         partial(revoke_sockets, user.id, RevocationReason.SESSION_ENDED, session_id=session_id)
     )

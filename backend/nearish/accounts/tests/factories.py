@@ -5,7 +5,9 @@ import factory
 
 from nearish.accounts.emails import hash_email
 from nearish.accounts.models import Session, User
+from nearish.accounts.services.profiles import update_profile
 from nearish.core.text import fold_text
+from nearish.uploads.tests.factories import create_upload_id
 
 PASSWORD = "correct horse battery"
 
@@ -41,3 +43,16 @@ class SessionFactory(factory.django.DjangoModelFactory):
         model = Session
 
     user = factory.SubFactory(UserFactory)
+
+
+def create_user_with_photos(photo_count=1, **fields):
+    """Return a member whose photos have stored files."""
+    user = UserFactory(**fields)
+    update_profile(
+        user=user,
+        display_name=user.display_name,
+        bio=user.bio,
+        interests=user.interests,
+        photo_ids=[create_upload_id(user) for _ in range(photo_count)],
+    )
+    return user

@@ -9,7 +9,7 @@ from nearish.accounts.models import User, UserStatus
 from nearish.accounts.services.lifecycle import lift_restriction, restrict_email
 from nearish.accounts.services.profiles import set_photos
 from nearish.moderation.events import emit_account_update
-from nearish.moderation.models import AuditAction, Report, ReportState, WarningKind
+from nearish.moderation.models import QUEUE_ORDER, AuditAction, Report, ReportState, WarningKind
 from nearish.moderation.selectors import get_current_account, get_restriction
 from nearish.moderation.services.audit import (
     DecisionError,
@@ -35,6 +35,20 @@ def take_case(*, moderator: User, report: Report, shown_assignee_id: UUID | None
     report.state = ReportState.REVIEWING
     report.save(update_fields=["assignee", "state"])
     record_case_decision(moderator=moderator, report=report, action=AuditAction.TAKE)
+
+
+@transaction.atomic
+def take_next_case(*, moderator: User) -> Report | None:
+    """Assign the first unassigned case in the queue, skipping any that is being taken."""
+    report = (
+        Report.objects.filter(closed_at=None, assignee=None)
+        .order_by(*QUEUE_ORDER)
+        .select_for_update(skip_locked=True, no_key=True)
+        .first()
+    )
+    if report is not None:
+        take_case(moderator=moderator, report=report, shown_assignee_id=None)
+    return report
 
 
 @transaction.atomic

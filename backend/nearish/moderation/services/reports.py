@@ -3,9 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.utils import timezone
 
-from nearish.accounts.age import calculate_profile_age
 from nearish.accounts.models import User
 from nearish.accounts.services.profiles import lock_eligible_user
 from nearish.chat.models import Message
@@ -79,7 +77,7 @@ def _capture_evidence(report: Report, *, reporter: User, reported_user: User) ->
 
 def _snapshot_profile(user: User) -> dict[str, Any]:
     return {
-        "age": user.birth_date and calculate_profile_age(user.birth_date, timezone.localdate()),
+        "age": user.age,
         "bio": user.bio,
         "interests": user.interests,
         "has_badge": user.has_badge,

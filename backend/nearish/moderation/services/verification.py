@@ -4,7 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from nearish.accounts.models import User, VerificationStatus
-from nearish.accounts.services.profiles import lock_eligible_user
+from nearish.accounts.services.profiles import lock_eligible_user, set_verification_status
 from nearish.core.errors import ApiError, ErrorCode
 from nearish.moderation.events import emit_account_update
 from nearish.moderation.models import AuditAction, VerificationRequest, VerificationState
@@ -27,7 +27,7 @@ def request_verification(*, user: User, selfie_id: UUID) -> None:
         [selfie_id], owner_id=user.id, purpose=UploadPurpose.SELFIE, field_name="selfieId"
     )
     VerificationRequest.objects.create(user=user, selfie_id=selfie_id)
-    _set_status(user, VerificationStatus.PENDING)
+    set_verification_status(user=user, status=VerificationStatus.PENDING)
 
 
 @transaction.atomic
@@ -46,13 +46,13 @@ def review_verification(
     pending = user.verification_requests.filter(id=verification.id, state=VerificationState.PENDING)
     if not pending.update(
         state=VerificationState.APPROVED if is_approved else VerificationState.REJECTED,
-        reviewed_photo_ids=shown_photo_ids,
         reviewed_at=timezone.now(),
     ):
         raise DecisionError("This request is no longer waiting for review.")
 
     discard_uploads(user.uploads.filter(id=verification.selfie_id))
-    _set_status(user, VerificationStatus.VERIFIED if is_approved else VerificationStatus.REJECTED)
+    status = VerificationStatus.VERIFIED if is_approved else VerificationStatus.REJECTED
+    set_verification_status(user=user, status=status)
     action = AuditAction.APPROVE_VERIFICATION if is_approved else AuditAction.REJECT_VERIFICATION
     record_member_decision(moderator=moderator, member=user, action=action, note=note)
     emit_account_update(user.id)
@@ -63,18 +63,4 @@ def cancel_verification(*, user: User) -> None:
     if user.verification_status == VerificationStatus.PENDING:
         user.verification_requests.filter(state=VerificationState.PENDING).delete()
         discard_uploads(user.uploads.filter(purpose=UploadPurpose.SELFIE))
-        _set_status(user, VerificationStatus.NONE)
-
-
-def revoke_stale_badge(*, user: User) -> None:
-    """Remove the badge of the locked `user` if none of the last reviewed photos remains."""
-    if not user.has_badge:
-        return
-    approvals = user.verification_requests.filter(state=VerificationState.APPROVED)
-    if not approvals.filter(reviewed_photo_ids__overlap=user.photo_ids).exists():
-        _set_status(user, VerificationStatus.NONE)
-
-
-def _set_status(user: User, status: VerificationStatus) -> None:
-    user.verification_status = status
-    user.save(update_fields=["verification_status"])
+        set_verification_status(user=user, status=VerificationStatus.NONE)
