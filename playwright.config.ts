@@ -83,7 +83,10 @@ export default defineConfig({
       ].join(' && '),
       url: `${PREVIEW_URL}/phone.html`,
       timeout: STARTUP_TIMEOUT_MS,
-      env: { NEARISH_PREVIEW_API_URL: API_URL },
+      env: {
+        NEARISH_PREVIEW_API_URL: API_URL,
+        PREVIEW_CACHE_DIRECTORY: join(RUN_DIRECTORY, 'vite-cache'),
+      },
     },
   ],
 });

@@ -22,6 +22,8 @@ const moduleTypes = { '.js': 'jsx' } as const;
 export default defineConfig(({ command }) => ({
   root: resolvePath('.'),
   appType: 'mpa',
+  // Vite allows one running server per cache directory.
+  cacheDir: process.env.PREVIEW_CACHE_DIRECTORY,
   clearScreen: false,
   plugins: [
     react(),
