@@ -79,7 +79,7 @@ export function ContactPickerScreen({
         }
         message={
           status === 'requestable'
-            ? 'Your phone will ask for permission next. Only the name and number that you choose leave it.'
+            ? 'Your phone will ask for permission next. Nearish saves only the name and number that you choose.'
             : 'Allow contacts in Settings, or type the number yourself.'
         }
       />

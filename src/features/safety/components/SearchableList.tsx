@@ -63,14 +63,15 @@ export function SearchableList<T>({
         <LegendList
           data={matches}
           keyExtractor={getKey}
-          renderItem={({ item }) => renderItem(item)}
+          renderItem={({ item }) => (
+            <View style={styles.row}>{renderItem(item)}</View>
+          )}
           recycleItems
           estimatedItemSize={60}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           style={styles.fill}
           contentContainerStyle={{
-            paddingHorizontal: spacing.lg,
             paddingBottom: insets.bottom,
           }}
         />
@@ -81,5 +82,6 @@ export function SearchableList<T>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  row: { paddingHorizontal: spacing.lg },
   search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
