@@ -4,11 +4,14 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
+from django.db.models import QuerySet
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
 from nearish.accounts.models import Session, User, UserStatus
 from nearish.core.errors import ApiError, ErrorCode
+
+ALL_USERS = User.objects.all()
 
 
 @dataclass(frozen=True)
@@ -31,19 +34,21 @@ def issue_tokens(session: Session) -> TokenPair:
     return TokenPair(access=str(refresh.access_token), refresh=str(refresh))
 
 
-def authenticate_access_token(raw_token: str) -> Credentials:
+def authenticate_access_token(raw_token: str, users: QuerySet[User] = ALL_USERS) -> Credentials:
     """Verify `raw_token` in one query. Raises `not_authenticated` or `account_banned`."""
-    return _authenticate_token(AccessToken, raw_token)
+    return _authenticate_token(AccessToken, raw_token, users)
 
 
 def authenticate_refresh_token(raw_token: str) -> Credentials:
-    return _authenticate_token(RefreshToken, raw_token)
+    return _authenticate_token(RefreshToken, raw_token, ALL_USERS)
 
 
-def get_session_user(*, session_id: UUID, user_id: UUID | str) -> User:
+def get_session_user(
+    *, session_id: UUID, user_id: UUID | str, users: QuerySet[User] = ALL_USERS
+) -> User:
     """Return the user of a live session. Raises `not_authenticated` or `account_banned`."""
     # Iterating avoids the ORDER BY or LIMIT, and the queryset clone, of first() and get().
-    for user in User.objects.filter(sessions=session_id):
+    for user in users.filter(sessions=session_id):
         if user.status != UserStatus.BANNED:
             return user
     # A ban deletes the sessions, and the app must still learn why it is signed out.
@@ -51,14 +56,16 @@ def get_session_user(*, session_id: UUID, user_id: UUID | str) -> User:
     raise ApiError(ErrorCode.ACCOUNT_BANNED if is_banned else ErrorCode.NOT_AUTHENTICATED)
 
 
-def _authenticate_token(token_class: type[Token], raw_token: str) -> Credentials:
+def _authenticate_token(
+    token_class: type[Token], raw_token: str, users: QuerySet[User]
+) -> Credentials:
     try:
         token = token_class(raw_token)  # type: ignore[arg-type]
     except (TokenError, UnicodeError) as error:
         raise ApiError(ErrorCode.NOT_AUTHENTICATED) from error
     session_id = UUID(token["sid"])
     return Credentials(
-        user=get_session_user(session_id=session_id, user_id=token["sub"]),
+        user=get_session_user(session_id=session_id, user_id=token["sub"], users=users),
         session_id=session_id,
         expires_at=datetime.fromtimestamp(token["exp"], UTC),
     )

@@ -16,6 +16,7 @@
 }
 
 :root.dark {
+  color-scheme: dark;
   --background: #090a1b;
   --surface: #13152c;
   --surface-raised: #1d2040;
