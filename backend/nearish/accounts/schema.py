@@ -1,10 +1,16 @@
 from typing import Any
 
+from drf_spectacular.drainage import set_override
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
+
+from nearish.accounts.authentication import BearerAuthentication
+
+# Subclasses differ only in their query, so they share one security scheme on purpose.
+set_override(BearerAuthentication, "suppress_collision_warning", True)
 
 
 class BearerAuthenticationScheme(OpenApiAuthenticationExtension):
-    target_class = "nearish.accounts.authentication.BearerAuthentication"
+    target_class = BearerAuthentication
     match_subclasses = True
     name = "accessToken"
 
