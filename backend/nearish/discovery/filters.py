@@ -3,8 +3,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
-from django.db.models import Q
-
 from nearish.accounts.age import MINIMUM_AGE
 from nearish.accounts.models import VerificationStatus
 from nearish.core.text import fold_text
@@ -17,23 +15,23 @@ class MemberFilters:
     verified_only: bool = False
     interests: Sequence[str] = ()
 
-    def build_condition(self, today: date) -> Q:
-        """Return a condition on Presence; it is empty, and adds no join, when no filter is set.
+    def build_lookups(self, today: date) -> dict[str, object]:
+        """Return the `filter` arguments for Presence; there are none when no filter is set.
 
         The age bounds match exactly the members whose shown age on `today` is within them, so a
         filter reveals no more of a birth date than the age does.
         """
-        condition = Q()
+        lookups: dict[str, object] = {}
         # A member who is 18 only in a time zone ahead of `today` is shown as 18.
         if self.min_age > MINIMUM_AGE:
-            condition &= Q(user__birth_date__lte=_get_latest_birth_date(self.min_age, today))
+            lookups["user__birth_date__lte"] = _get_latest_birth_date(self.min_age, today)
         if self.max_age is not None:
-            condition &= Q(user__birth_date__gt=_get_latest_birth_date(self.max_age + 1, today))
+            lookups["user__birth_date__gt"] = _get_latest_birth_date(self.max_age + 1, today)
         if self.verified_only:
-            condition &= Q(user__verification_status=VerificationStatus.VERIFIED)
+            lookups["user__verification_status"] = VerificationStatus.VERIFIED
         if self.interests:
-            condition &= Q(user__interest_keys__overlap=[fold_text(tag) for tag in self.interests])
-        return condition
+            lookups["user__interest_keys__overlap"] = [fold_text(tag) for tag in self.interests]
+        return lookups
 
 
 def _get_latest_birth_date(age: int, today: date) -> date:

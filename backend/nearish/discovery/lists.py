@@ -15,42 +15,38 @@ from operator import or_
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import F, OuterRef, Q, QuerySet
+from django.db.models import F, Q, QuerySet
 from django.db.models.lookups import LessThan
 
 from nearish.accounts.models import User
-from nearish.cities.geometry import Position
 from nearish.cities.table import load_cities
 from nearish.core.errors import ApiError, ErrorCode
 from nearish.core.pagination import split_page
 from nearish.discovery.filters import MemberFilters
 from nearish.discovery.grid import list_cells_within
 from nearish.discovery.models import Presence, get_presence_cutoff
-from nearish.discovery.visibility import DISCOVERABLE, select_blocked_ids
+from nearish.discovery.viewers import Viewer
+from nearish.discovery.visibility import DISCOVERABLE, select_discoverable_presences
 
 NEARBY_RADIUS_METERS = 300
 PAGE_SIZE = 50
+# With fewer in range, reading them all is cheaper than a paged query and a count.
+CROWD_SIZE = 100
 
-# id, display_name, birth_date, thumbnail_key, verification_status
 MemberRow = tuple[UUID, str, date, str, str]
+_MEMBER_FIELDS = ("id", "display_name", "birth_date", "thumbnail_key", "verification_status")
 
-_VIEWERS: QuerySet[User, Any] = User.objects.values_list(
-    "presence__lat",
-    "presence__lon",
-    "presence__updated_at",
-    *map(ArraySubquery, select_blocked_ids(OuterRef("id"))),
+_PRESENCE_ROWS = select_discoverable_presences().values_list(
+    *(f"user__{name}" for name in _MEMBER_FIELDS)
 )
-_DISCOVERABLE_IDS = Presence.objects.filter(is_discoverable=True).values("pk")
-# Checked again on the User row, so that no member is shown on the copied flag alone.
-_MEMBER_ROWS: QuerySet[User, Any] = User.objects.filter(DISCOVERABLE).values_list(
-    "id", "display_name", "birth_date", "thumbnail_key", "verification_status"
-)
+# These ids rest on the copied flag, so their rows are read with DISCOVERABLE checked again.
+_PRESENCE_IDS = Presence.objects.filter(is_discoverable=True).values("pk")
+_USER_ROWS: QuerySet[User, Any] = User.objects.filter(DISCOVERABLE).values_list(*_MEMBER_FIELDS)
 
 
 @dataclass(frozen=True, kw_only=True)
 class ListQuery:
-    viewer_id: UUID
+    viewer: Viewer
     today: date
     filters: MemberFilters
     # The last id of the previous page.
@@ -62,67 +58,57 @@ class Page(NamedTuple):
     next_cursor: str | None
 
 
-class _Viewer(NamedTuple):
-    # None without a current Presence.
-    position: Position | None
-    blocked_ids: list[UUID]
-
-
 def list_nearby_members(query: ListQuery) -> tuple[Page, int]:
     """Return a page of the members whose cell centre is in range, and their total count."""
-    viewer = _get_viewer(query.viewer_id)
+    viewer = query.viewer
     if viewer.position is None:
         raise ApiError(ErrorCode.PRESENCE_REQUIRED)
     cell_ids = list_cells_within(viewer.position, NEARBY_RADIUS_METERS)
-    listed_ids = _select_listed_ids(query, viewer, Q(cell_id__any=cell_ids))
+    condition = _build_condition(query, cell_id__any=cell_ids)
+    if query.after_id is None:
+        rows = list(_PRESENCE_ROWS.filter(condition)[:CROWD_SIZE])
+        if len(rows) < CROWD_SIZE:
+            listed_rows = [row for row in rows if row[0] not in viewer.excluded_ids]
+            return _build_page(viewer, listed_rows), len(listed_rows)
 
-    remaining_ids = listed_ids
-    if query.after_id is not None:
-        remaining_ids = listed_ids.filter(reduce(or_, _list_remaining_ranges(query)))
-    page_ids = remaining_ids.order_by(LessThan(F("pk"), query.viewer_id), "pk")[: PAGE_SIZE + 1]
-    page = _build_page(query, _MEMBER_ROWS.filter(id__in=page_ids))
-
-    is_only_page = query.after_id is None and page.next_cursor is None
-    return page, len(page.rows) if is_only_page else listed_ids.count()
+    # A crowd is sorted and counted in the Presence index; only one page is joined to User.
+    listed_ids = _select_listed_ids(viewer, condition)
+    remaining_ids = listed_ids.filter(reduce(or_, _list_remaining_ranges(query)))
+    page_ids = remaining_ids.order_by(LessThan(F("pk"), viewer.id), "pk")[: PAGE_SIZE + 1]
+    return _build_page(viewer, _USER_ROWS.filter(id__in=page_ids)), listed_ids.count()
 
 
 def list_city_members(query: ListQuery, city_id: int) -> Page:
     if city_id not in load_cities():
         raise ApiError(ErrorCode.NOT_FOUND)
-    listed_ids = _select_listed_ids(query, _get_viewer(query.viewer_id), Q(city_id=city_id))
+    listed_ids = _select_listed_ids(query.viewer, _build_condition(query, city_id=city_id))
     # A city is too large to sort. Each range is read from the index in order, up to the limit.
     first_ids, *other_ids = (
         listed_ids.filter(id_range).order_by("pk")[: PAGE_SIZE + 1]
         for id_range in _list_remaining_ranges(query)
     )
     page_ids = first_ids.union(*other_ids, all=True) if other_ids else first_ids
-    return _build_page(query, _MEMBER_ROWS.filter(id__in=page_ids))
+    return _build_page(query.viewer, _USER_ROWS.filter(id__in=page_ids))
 
 
-def _get_viewer(viewer_id: UUID) -> _Viewer:
-    [(lat, lon, updated_at, blocked_ids, blocker_ids)] = _VIEWERS.filter(id=viewer_id)
-    is_current = updated_at is not None and updated_at > get_presence_cutoff()
-    return _Viewer(Position(lat, lon) if is_current else None, blocked_ids + blocker_ids)
+def _build_condition(query: ListQuery, **area: object) -> Q:
+    filter_lookups = query.filters.build_lookups(query.today)
+    return Q(**area, **filter_lookups, updated_at__gt=get_presence_cutoff())
 
 
-def _select_listed_ids(query: ListQuery, viewer: _Viewer, area: Q) -> QuerySet[Presence, Any]:
-    return _DISCOVERABLE_IDS.filter(
-        area,
-        ~Q(pk__in=[query.viewer_id, *viewer.blocked_ids]),
-        query.filters.build_condition(query.today),
-        updated_at__gt=get_presence_cutoff(),
-    )
+def _select_listed_ids(viewer: Viewer, condition: Q) -> QuerySet[Presence, Any]:
+    return _PRESENCE_IDS.filter(condition, ~Q(pk__any=list(viewer.excluded_ids)))
 
 
 def _list_remaining_ranges(query: ListQuery) -> list[Q]:
     """Return the id ranges from the cursor round to the viewer's id, in list order."""
-    start_id = query.after_id or query.viewer_id
-    if start_id < query.viewer_id:
-        return [Q(pk__gt=start_id, pk__lt=query.viewer_id)]
-    return [Q(pk__gt=start_id), Q(pk__lt=query.viewer_id)]
+    viewer_id = query.viewer.id
+    start_id = query.after_id or viewer_id
+    if start_id < viewer_id:
+        return [Q(pk__gt=start_id, pk__lt=viewer_id)]
+    return [Q(pk__gt=start_id), Q(pk__lt=viewer_id)]
 
 
-def _build_page(query: ListQuery, rows: Iterable[MemberRow]) -> Page:
-    origin = query.viewer_id.int
-    ordered_rows = sorted(rows, key=lambda row: (row[0].int < origin, row[0].int))
+def _build_page(viewer: Viewer, rows: Iterable[MemberRow]) -> Page:
+    ordered_rows = sorted(rows, key=lambda row: (row[0].int - viewer.id.int) % 2**128)
     return Page(*split_page(ordered_rows, PAGE_SIZE, lambda row: (row[0],)))

@@ -1,11 +1,12 @@
 from typing import Any
 
 from django.db.backends.base.base import BaseDatabaseWrapper
-from django.db.models import BigIntegerField, Lookup
+from django.db.models import BigIntegerField, Lookup, OneToOneField
 from django.db.models.sql.compiler import SQLCompiler
 
 
 @BigIntegerField.register_lookup
+@OneToOneField.register_lookup
 class AnyLookup(Lookup[Any]):
     """`field__any=values`: like `__in`, with the list bound as one array parameter.
 

@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from django.utils import timezone
@@ -9,6 +10,7 @@ from rest_framework.views import APIView
 
 from nearish.accounts.authentication import AuthenticatedRequest
 from nearish.accounts.permissions import HasProfile
+from nearish.accounts.schema import BearerAuthenticationScheme
 from nearish.cities.geometry import Position
 from nearish.cities.serializers import serialize_city
 from nearish.core.pagination import decode_cursor
@@ -31,10 +33,14 @@ from nearish.discovery.serializers import (
     PresenceSerializer,
     serialize_entries,
 )
+from nearish.discovery.viewers import ViewerAuthentication, build_viewer
 
-# Both stay open without Redis: entering a geofence and blocking someone must never be refused.
+# Both fail open: a Redis outage must not refuse entering a geofence or blocking someone.
 PRESENCE_LIMIT = RateLimit(name="presence", limit=10, window=timedelta(minutes=1), fail_open=True)
 BLOCK_LIMIT = RateLimit(name="block", limit=200, window=timedelta(hours=1), fail_open=True)
+
+# drf-spectacular would take ViewerAuthentication for a second scheme with the same name.
+ACCESS_TOKEN_AUTH: Any = [{BearerAuthenticationScheme.name: []}]
 
 
 class MemberView(APIView):
@@ -71,8 +77,13 @@ class GeofenceUseView(MemberView):
 
 
 class NearbyView(MemberView):
+    authentication_classes = (ViewerAuthentication,)
+
     @extend_schema(
-        operation_id="listNearby", parameters=[ListQuerySerializer], responses=NearbyPageSerializer
+        operation_id="listNearby",
+        auth=ACCESS_TOKEN_AUTH,
+        parameters=[ListQuerySerializer],
+        responses=NearbyPageSerializer,
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """Members within 300 m of the last reported position; without one, `presence_required`."""
@@ -85,8 +96,11 @@ class NearbyView(MemberView):
 
 
 class CityMembersView(MemberView):
+    authentication_classes = (ViewerAuthentication,)
+
     @extend_schema(
         operation_id="listCityMembers",
+        auth=ACCESS_TOKEN_AUTH,
         parameters=[ListQuerySerializer],
         responses=build_page_serializer(NearbyEntrySerializer),
     )
@@ -141,7 +155,7 @@ def _parse_list_query(request: AuthenticatedRequest) -> ListQuery:
     data = validate_input(ListQuerySerializer, params) if params else {}
     cursor = data.pop("cursor", None)
     return ListQuery(
-        viewer_id=request.user.id,
+        viewer=build_viewer(request.user),
         today=timezone.now().date(),
         filters=MemberFilters(**data),
         after_id=decode_cursor(cursor, UUID)[0] if cursor else None,

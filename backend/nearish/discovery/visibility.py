@@ -10,20 +10,27 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from nearish.accounts.models import User, UserStatus
-from nearish.discovery.models import Block
+from nearish.discovery.models import Block, Presence
 
 _ACTIVE_MEMBER = {"status": UserStatus.ACTIVE, "has_profile": True}
 
 # The part of "listed" that depends on the User row alone.
-DISCOVERABLE = Q(**_ACTIVE_MEMBER, hidden=False)
-DISCOVERABLE_FIELDS = frozenset({*_ACTIVE_MEMBER, "hidden"})
+_DISCOVERABLE_MEMBER = {**_ACTIVE_MEMBER, "hidden": False}
+DISCOVERABLE = Q(**_DISCOVERABLE_MEMBER)
+DISCOVERABLE_FIELDS = frozenset(_DISCOVERABLE_MEMBER)
+
+
+def select_discoverable_presences() -> QuerySet[Presence]:
+    # The User row decides; the copied flag only selects the partial indexes.
+    user_lookups = {f"user__{field}": value for field, value in _DISCOVERABLE_MEMBER.items()}
+    return Presence.objects.filter(is_discoverable=True, **user_lookups)
 
 
 def select_blocked_ids(viewer_id: UUID | OuterRef) -> list[QuerySet[Block, UUID]]:
     """Return two subqueries: the ids that `viewer_id` blocked, and the ids that blocked it."""
     return [
-        Block.objects.filter(blocker=viewer_id).values_list("blocked", flat=True),
-        Block.objects.filter(blocked=viewer_id).values_list("blocker", flat=True),
+        Block.objects.filter(Q(blocker=viewer_id)).values_list("blocked", flat=True),
+        Block.objects.filter(Q(blocked=viewer_id)).values_list("blocker", flat=True),
     ]
 
 
