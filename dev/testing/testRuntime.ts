@@ -47,6 +47,7 @@ export function buildMe(overrides: Partial<Me> = {}): Me {
     verificationStatus: 'none',
     hasProfile: true,
     usesGeofences: false,
+    reviewedPhotoIds: [],
     ...overrides,
   };
 }
