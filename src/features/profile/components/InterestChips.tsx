@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { findSharedInterests } from '../lib/interests';
 
@@ -5,15 +7,17 @@ interface InterestChipsProps {
   interests: string[];
   /** The viewer's interests. Those in common come first, highlighted. */
   sharedWith?: string[];
+  isCentered?: boolean;
 }
 
 export function InterestChips({
   interests,
   sharedWith = [],
+  isCentered = false,
 }: InterestChipsProps) {
   const shared = findSharedInterests(interests, sharedWith);
   return (
-    <ChipGroup>
+    <ChipGroup style={isCentered && styles.centered}>
       {[...new Set([...shared, ...interests])].map(interest => (
         <Chip
           key={interest}
@@ -24,3 +28,5 @@ export function InterestChips({
     </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({ centered: { justifyContent: 'center' } });
