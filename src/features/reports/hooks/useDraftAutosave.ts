@@ -29,7 +29,7 @@ export function useDraftAutosave({ subscribe }: DraftForm): {
 
     return subscribe({
       formState: { values: true },
-      callback: ({ values }) => void saveDraft({ ...values }),
+      callback: ({ values }) => saveDraft({ ...values }),
     });
   }, [storedDrafts, subscribe]);
 

@@ -2,6 +2,7 @@ import Building from 'lucide-react-native/icons/building';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import House from 'lucide-react-native/icons/house';
+import MapIcon from 'lucide-react-native/icons/map';
 import Radio from 'lucide-react-native/icons/radio';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Timer from 'lucide-react-native/icons/timer';
@@ -9,7 +10,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { Topic } from '../components/TopicList';
 
-/** Each statement has its technical counterpart in docs/location-privacy.md. */
+/** Must stay consistent with docs/location-privacy.md. */
 export const LOCATION_SECTIONS: { title: string; topics: Topic[] }[] = [
   {
     title: 'What others can learn',
@@ -22,7 +23,7 @@ export const LOCATION_SECTIONS: { title: string; topics: Topic[] }[] = [
       {
         icon: Building,
         title: 'Your city',
-        body: 'While you’re visible, people who browse your city see that you’re in it.',
+        body: 'While you’re visible, anyone who browses your city sees that you’re in it, and so that you used Nearish in the last 10 minutes.',
       },
       {
         icon: Grid,
@@ -33,7 +34,7 @@ export const LOCATION_SECTIONS: { title: string; topics: Topic[] }[] = [
         icon: TriangleAlert,
         iconColor: 'warning',
         title: 'The limit of that',
-        body: 'Someone who fakes their GPS could work out your square while you’re visible, but not where you are in it. At home, use a private place.',
+        body: 'While you’re visible, someone who fakes their GPS could find your square and follow you from one to the next. At home, use a private place or Hidden Mode.',
       },
     ],
   },
@@ -48,17 +49,22 @@ export const LOCATION_SECTIONS: { title: string; topics: Topic[] }[] = [
       {
         icon: House,
         title: 'Private places',
-        body: 'Near a place you mark, you’re hidden automatically. The places stay on this phone.',
+        body: 'Near a place you mark, you’re hidden automatically. The places stay on this phone. Watching where you vanish over many days could still show the neighbourhood.',
       },
     ],
   },
   {
-    title: 'What we keep',
+    title: 'Where your position goes',
     topics: [
       {
         icon: Timer,
         title: 'Your last position, for 10 minutes',
-        body: 'It’s sent only while Nearish is open, then deleted. We keep no history, and our moderators can’t see it.',
+        body: 'It’s sent while Nearish is open, in Hidden Mode too, then deleted. We keep no history, and our moderators can’t see it.',
+      },
+      {
+        icon: MapIcon,
+        title: 'The map itself',
+        body: 'Streets load from Mapbox, which sees the area that your map shows.',
       },
       {
         icon: Radio,
