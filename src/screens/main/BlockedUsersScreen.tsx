@@ -11,12 +11,14 @@ import { Text } from '../../components/Text';
 import { BlockedMemberRow } from '../../features/blocking/components/BlockedMemberRow';
 import { useBlockedMembers } from '../../features/blocking/hooks/useBlockedMembers';
 import { runDetached } from '../../lib/logError';
+import { usePullToRefresh } from '../../lib/usePullToRefresh';
 import { spacing } from '../../theme';
 
 export function BlockedUsersScreen() {
   const insets = useSafeAreaInsets();
   const query = useBlockedMembers();
   const { data: blocks, error } = query;
+  const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) {
@@ -72,8 +74,8 @@ export function BlockedUsersScreen() {
           ) : null
         }
         onEndReached={loadNextPage}
-        refreshing={query.isRefetching && query.isFetchedAfterMount}
-        onRefresh={query.refetch}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
         contentContainerStyle={[
           styles.list,
           { paddingBottom: insets.bottom + spacing.lg },

@@ -14,7 +14,7 @@ import { useCityMembers } from '../hooks/useCityMembers';
 import { useCitySelection } from '../hooks/useCitySelection';
 import { useDiscoveryFilters } from '../hooks/useDiscoveryFilters';
 import type { MemberList } from '../hooks/useMemberList';
-import { formatCityName, getCityLabel } from '../lib/labels';
+import { formatCityTitle, getCityLabel } from '../lib/labels';
 import {
   CELL_PADDING,
   CityGridSkeleton,
@@ -59,7 +59,7 @@ export function CityDiscovery({ city }: CityDiscoveryProps) {
         ListHeaderComponent={
           <View style={styles.heading}>
             <Text role="heading" variant="headline">
-              {`Browsing ${formatCityName(city)}`}
+              {formatCityTitle(city)}
             </Text>
             {list.outdatedMs === null ? (
               <Text variant="footnote" color="textSecondary">

@@ -39,7 +39,7 @@ export function DiscoveryBanner({ list, hasLostFix }: DiscoveryBannerProps) {
       <Banner
         icon={WifiOff}
         title="You’re offline"
-        message="We’ll update when you reconnect."
+        message="This list may be out of date."
         action={retryAction}
       />
     );

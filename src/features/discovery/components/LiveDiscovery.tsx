@@ -1,7 +1,10 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import type { NearbyEntry } from '../../../api/discovery';
 import { Fade } from '../../../components/Fade';
@@ -10,14 +13,15 @@ import { runDetached } from '../../../lib/logError';
 import { createThemedStyles, radius, spacing, useTheme } from '../../../theme';
 import { useBackAction } from '../hooks/useBackAction';
 import { useConcealment } from '../hooks/useConcealment';
+import type { MemberList } from '../hooks/useMemberList';
 import { useNearbyMembers } from '../hooks/useNearbyMembers';
-import { useNearbyView } from '../hooks/useNearbyView';
+import { useNearbyView, type NearbyView } from '../hooks/useNearbyView';
 import { refreshMemberLists } from '../lib/discoveryCache';
 import { getSheetHeights, SheetStop } from '../lib/sheetStops';
 import { ConcealmentNotice } from './ConcealmentNotice';
 import { DiscoveryBanner } from './DiscoveryBanner';
 import { DiscoveryToolbar } from './DiscoveryToolbar';
-import { NearbyMap } from './NearbyMap';
+import { NearbyMap, type MapActivity } from './NearbyMap';
 import { NearbySheet } from './NearbySheet';
 import { NearbyStatus } from './NearbyStatus';
 
@@ -30,31 +34,27 @@ export function LiveDiscovery() {
   const styles = useStyles();
   const { colors } = useTheme();
   const { queryClient } = useAccount();
+  const size = useSafeAreaFrame();
   const safeArea = useSafeAreaInsets();
   const tabBarHeight = useBottomTabBarHeight();
   const list = useNearbyMembers();
   const view = useNearbyView(list);
   const concealment = useConcealment();
 
-  const windowSize = useWindowDimensions();
-  const [size, setSize] = useState<{ width: number; height: number }>(
-    windowSize,
-  );
-  const [topHeight, setTopHeight] = useState(
-    safeArea.top + INITIAL_HEIGHTS.toolbar,
-  );
-  const [peekHeight, setPeekHeight] = useState(
-    tabBarHeight + INITIAL_HEIGHTS.peekContent,
-  );
-  const [panelHeight, setPanelHeight] = useState(peekHeight);
+  const [toolbarHeight, setToolbarHeight] = useState(INITIAL_HEIGHTS.toolbar);
+  const [peekHeight, setPeekHeight] = useState(INITIAL_HEIGHTS.peekContent);
+  const [panelHeight, setPanelHeight] = useState(tabBarHeight + peekHeight);
   const [stop, setStop] = useState(SheetStop.Peek);
 
   const hasMembers = view.kind === 'members';
-  const heights = getSheetHeights(size.height, topHeight, peekHeight);
+  const topHeight = safeArea.top + toolbarHeight;
+  const heights = getSheetHeights(
+    size.height,
+    topHeight,
+    tabBarHeight + peekHeight,
+  );
   // At the full stop the map is covered, so it keeps the half stop's camera.
   const sheetInset = stop === SheetStop.Peek ? heights.peek : heights.half;
-  const isSearching = view.kind === 'loading' || view.kind === 'empty';
-  const isLive = hasMembers && list.outdatedMs === null;
   const hasNotice = view.kind === 'empty' && concealment !== null;
 
   function changeStop(nextStop: SheetStop): void {
@@ -69,10 +69,7 @@ export function LiveDiscovery() {
   );
 
   return (
-    <View
-      style={styles.screen}
-      onLayout={event => setSize(event.nativeEvent.layout)}
-    >
+    <View style={styles.screen}>
       <NearbyMap
         size={size}
         insets={{
@@ -82,7 +79,7 @@ export function LiveDiscovery() {
         entries={hasMembers ? view.entries : NO_ENTRIES}
         totalCount={hasMembers ? list.totalCount : 0}
         isConcealed={concealment !== null}
-        activity={isSearching ? 'searching' : isLive ? 'live' : 'inactive'}
+        activity={getActivity(view, list)}
         onShowAll={() => changeStop(SheetStop.Full)}
       />
       <Fade
@@ -92,8 +89,8 @@ export function LiveDiscovery() {
         style={[styles.statusBarFade, { height: safeArea.top + spacing.xxxl }]}
       />
       <View
-        onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
-        style={[styles.top, { paddingTop: safeArea.top + spacing.sm }]}
+        onLayout={event => setToolbarHeight(event.nativeEvent.layout.height)}
+        style={[styles.top, { top: safeArea.top }]}
       >
         <DiscoveryToolbar />
         <DiscoveryBanner
@@ -132,17 +129,31 @@ export function LiveDiscovery() {
   );
 }
 
+function getActivity(view: NearbyView, list: MemberList): MapActivity {
+  switch (view.kind) {
+    case 'members':
+      return list.outdatedMs === null ? 'live' : 'inactive';
+    case 'loading':
+    case 'empty':
+      return 'searching';
+    case 'noAccess':
+    case 'noFix':
+      return 'unlocated';
+    default:
+      return 'inactive';
+  }
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
   statusBarFade: { top: 0 },
   top: {
     position: 'absolute',
-    top: 0,
     left: 0,
     right: 0,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
     pointerEvents: 'box-none',
   },
   panel: {

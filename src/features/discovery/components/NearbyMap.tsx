@@ -1,9 +1,11 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { NearbyEntry } from '../../../api/discovery';
 import { IconButton } from '../../../components/IconButton';
+import { IconDisc } from '../../../components/IconDisc';
 import { OwnPositionDot, RadiusLabel } from '../../../components/MapMarkers';
 import { PlainMapCanvas } from '../../../components/PlainMapCanvas';
 import { useService } from '../../../context/AccountContext';
@@ -23,6 +25,8 @@ const RIM_MARGIN = 20;
 const MIN_RADIUS_POINTS = 44;
 const MAX_RADIUS_POINTS = 200;
 
+export type MapActivity = 'live' | 'searching' | 'inactive' | 'unlocated';
+
 interface NearbyMapProps {
   size: { width: number; height: number };
   insets: MapCanvasProps['insets'];
@@ -30,7 +34,7 @@ interface NearbyMapProps {
   totalCount: number;
   /** Whether other members cannot see this member. */
   isConcealed: boolean;
-  activity: 'live' | 'searching' | 'inactive';
+  activity: MapActivity;
   onShowAll(): void;
 }
 
@@ -50,7 +54,7 @@ export function NearbyMap({
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
 
-  const isInactive = activity === 'inactive';
+  const isInactive = activity === 'inactive' || activity === 'unlocated';
   const freeHeight = size.height - insets.top - insets.bottom;
   const radiusPoints = Math.max(
     MIN_RADIUS_POINTS,
@@ -73,13 +77,7 @@ export function NearbyMap({
   addMarker(
     'own',
     0,
-    <View accessible role="img" aria-label="Your position">
-      {isConcealed ? (
-        <HiddenPositionMarker />
-      ) : (
-        <OwnPositionDot isMuted={isInactive} />
-      )}
-    </View>,
+    <CenterMarker activity={activity} isConcealed={isConcealed} />,
   );
   addMarker('radius', -1, <RadiusLabel isMuted={isInactive} />);
   if (overflowCount > 0) {
@@ -125,6 +123,24 @@ export function NearbyMap({
         />
       )}
     </>
+  );
+}
+
+function CenterMarker({
+  activity,
+  isConcealed,
+}: Pick<NearbyMapProps, 'activity' | 'isConcealed'>) {
+  if (activity === 'unlocated') {
+    return <IconDisc icon={LocateOff} size="lg" />;
+  }
+  return (
+    <View accessible role="img" aria-label="Your position">
+      {isConcealed ? (
+        <HiddenPositionMarker />
+      ) : (
+        <OwnPositionDot isMuted={activity === 'inactive'} />
+      )}
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { NearbyEntry } from '../../../api/discovery';
 import { Avatar } from '../../../components/Avatar';

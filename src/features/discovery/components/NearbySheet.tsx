@@ -1,85 +1,56 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFlatList,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, {
-  interpolate,
+  clamp,
   useAnimatedStyle,
-  useSharedValue,
+  useDerivedValue,
 } from 'react-native-reanimated';
 
 import type { NearbyEntry } from '../../../api/discovery';
-import { Icon } from '../../../components/Icon';
 import { SkeletonRows } from '../../../components/Skeleton';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { formatCount } from '../../../lib/text';
 import {
   applyOpacity,
   createThemedStyles,
   radius,
   spacing,
-  targetSize,
 } from '../../../theme';
 import type { Concealment } from '../hooks/useConcealment';
 import type { MemberList } from '../hooks/useMemberList';
 import { SheetStop, type SheetHeights } from '../lib/sheetStops';
 import { ConcealmentNotice } from './ConcealmentNotice';
-import { AgeCaption, NextPageFooter, ShuffleCaption } from './ListStatus';
+import { NextPageFooter } from './ListStatus';
 import { NearbyRow, NearbyStrip } from './NearbyRows';
+import { NearbySheetHeader } from './NearbySheetHeader';
 
 const HANDLE_HEIGHT = 16;
 /** The part of the way to the half stop over which the rows replace the strip. */
 const CROSSFADE_END_INDEX = 0.4;
+/** On a shorter window the strip would take a third of the circle's height. */
+const MIN_STRIP_WINDOW_HEIGHT = 640;
 
-interface NearbySheetProps {
+interface SheetContentProps {
   list: MemberList;
   entries: NearbyEntry[];
   concealment: Concealment | null;
   stop: SheetStop;
-  heights: SheetHeights;
   onStopChange(stop: SheetStop): void;
-  /** Reports the height that the peek stop's content needs. */
+  /** Reports the height that the peek stop needs above the tab bar. */
   onPeekLayout(height: number): void;
 }
 
 /** The nearby members: a strip of avatars at the peek stop, and else a list. */
 export function NearbySheet({
-  list,
-  entries,
-  concealment,
-  stop,
   heights: { peek, half, full },
-  onStopChange,
-  onPeekLayout,
-}: NearbySheetProps) {
+  ...contentProps
+}: SheetContentProps & { heights: SheetHeights }) {
   const styles = useStyles();
-  const tabBarHeight = useBottomTabBarHeight();
-  const [summaryHeight, setSummaryHeight] = useState(0);
+  const { stop, onStopChange } = contentProps;
   const snapPoints = useMemo(() => [peek, half, full], [peek, half, full]);
-  const isPeeking = stop === SheetStop.Peek;
-  const isOutdated = list.outdatedMs !== null;
-
-  const animatedIndex = useSharedValue<number>(stop);
-  const stripStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      animatedIndex.get(),
-      [0, CROSSFADE_END_INDEX],
-      [1, 0],
-      'clamp',
-    ),
-  }));
-  const listStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      animatedIndex.get(),
-      [0, CROSSFADE_END_INDEX],
-      [0, 1],
-      'clamp',
-    ),
-  }));
-
   return (
     <BottomSheet
       // With the default, the sheet is one element that hides its content.
@@ -88,7 +59,6 @@ export function NearbySheet({
       accessibilityLabel={null}
       index={stop}
       snapPoints={snapPoints}
-      animatedIndex={animatedIndex}
       animateOnMount={false}
       enableDynamicSizing={false}
       // Lets the strip scroll sideways on Android.
@@ -98,9 +68,41 @@ export function NearbySheet({
       handleStyle={styles.handle}
       handleIndicatorStyle={styles.handleIndicator}
     >
+      <SheetContent {...contentProps} />
+    </BottomSheet>
+  );
+}
+
+function SheetContent({
+  list,
+  entries,
+  concealment,
+  stop,
+  onStopChange,
+  onPeekLayout,
+}: SheetContentProps) {
+  const styles = useStyles();
+  const tabBarHeight = useBottomTabBarHeight();
+  const windowHeight = useWindowDimensions().height;
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const isPeeking = stop === SheetStop.Peek;
+  const isOutdated = list.outdatedMs !== null;
+  const hasStrip = !concealment && windowHeight >= MIN_STRIP_WINDOW_HEIGHT;
+
+  const { animatedIndex } = useBottomSheet();
+  const listOpacity = useDerivedValue(() =>
+    clamp(animatedIndex.get() / CROSSFADE_END_INDEX, 0, 1),
+  );
+  const listStyle = useAnimatedStyle(() => ({ opacity: listOpacity.get() }));
+  const stripStyle = useAnimatedStyle(() => ({
+    opacity: 1 - listOpacity.get(),
+  }));
+
+  return (
+    <>
       <View
         onLayout={({ nativeEvent: { layout } }) =>
-          onPeekLayout(HANDLE_HEIGHT + layout.height + tabBarHeight)
+          onPeekLayout(HANDLE_HEIGHT + layout.height)
         }
         style={styles.peekContent}
       >
@@ -108,7 +110,7 @@ export function NearbySheet({
           onLayout={event => setSummaryHeight(event.nativeEvent.layout.height)}
           style={styles.summary}
         >
-          <SheetHeader
+          <NearbySheetHeader
             list={list}
             isPeeking={isPeeking}
             onToggle={() =>
@@ -117,7 +119,7 @@ export function NearbySheet({
           />
           {concealment && <ConcealmentNotice concealment={concealment} />}
         </View>
-        {!concealment && (
+        {hasStrip && (
           <Animated.View
             aria-hidden={!isPeeking}
             style={[styles.strip, !isPeeking && styles.inert, stripStyle]}
@@ -156,60 +158,7 @@ export function NearbySheet({
           ]}
         />
       </Animated.View>
-    </BottomSheet>
-  );
-}
-
-interface SheetHeaderProps {
-  list: MemberList;
-  isPeeking: boolean;
-  onToggle(): void;
-}
-
-function SheetHeader({ list, isPeeking, onToggle }: SheetHeaderProps) {
-  const styles = useStyles();
-  const { totalCount, outdatedMs } = list;
-  const people =
-    outdatedMs === null
-      ? formatCount(totalCount, 'person', 'people')
-      : formatCount(totalCount, 'person was', 'people were');
-  return (
-    <View style={styles.header}>
-      <View style={styles.headerTexts}>
-        <Text
-          role="heading"
-          variant="title"
-          color={outdatedMs === null ? 'text' : 'textSecondary'}
-          maxFontSizeMultiplier={1.3}
-        >
-          {`${people} nearby`}
-        </Text>
-        {outdatedMs === null ? (
-          <ShuffleCaption />
-        ) : (
-          <AgeCaption ageMs={outdatedMs} />
-        )}
-      </View>
-      <Touchable
-        aria-expanded={!isPeeking}
-        onPress={onToggle}
-        style={styles.toggle}
-      >
-        <Text
-          variant="footnote"
-          weight="semibold"
-          color="primaryText"
-          maxFontSizeMultiplier={1.3}
-        >
-          {isPeeking ? 'See all' : 'See less'}
-        </Text>
-        <Icon
-          icon={isPeeking ? ChevronUp : ChevronDown}
-          size="sm"
-          color="primaryText"
-        />
-      </Touchable>
-    </View>
+    </>
   );
 }
 
@@ -234,14 +183,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
-  },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  headerTexts: { flex: 1, gap: spacing.xxs },
-  toggle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: targetSize.sm,
   },
   strip: { paddingBottom: spacing.md },
   list: { flex: 1 },

@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_WIDE_WIDTH = 380;
 
-/** A narrower window has no room for secondary labels and icons. */
+/** A narrower window, or one with enlarged text, has no room for secondary labels and icons. */
 export function useIsWideWindow(): boolean {
-  return useWindowDimensions().width >= MIN_WIDE_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_WIDE_WIDTH;
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { MemberListParams, NearbyEntry } from '../../../api/discovery';
 import { cursorPagination, flattenPages } from '../../../api/pagination';
@@ -9,6 +9,7 @@ import { useIsOnline } from '../../../context/deviceStatus';
 import { runDetached } from '../../../lib/logError';
 import { MINUTE_MS, SECOND_MS } from '../../../lib/time';
 import { useNow } from '../../../lib/useNow';
+import { usePullToRefresh } from '../../../lib/usePullToRefresh';
 import { persistedQuery } from '../../../session/queryClient';
 import {
   MAX_REFETCH_PAGE_COUNT,
@@ -18,7 +19,7 @@ import {
 import { buildListParams } from '../lib/filters';
 import { useDiscoveryFilters } from './useDiscoveryFilters';
 
-export const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
+const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 const MAX_CURRENT_AGE_MS = 5 * MINUTE_MS;
 
 interface MemberListOptions {
@@ -60,7 +61,12 @@ export function useMemberList({
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const now = useNow(REFRESH_INTERVAL_MS);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh } = usePullToRefresh(() =>
+    Promise.all([
+      gateways.connectivity.refresh(),
+      refreshMemberLists(queryClient),
+    ]),
+  );
   const params = buildListParams(useDiscoveryFilters().filters);
 
   const query = useInfiniteQuery({
@@ -96,17 +102,6 @@ export function useMemberList({
     if (hasNextPage && !query.isFetchingNextPage) {
       runDetached('Fetching the next page', query.fetchNextPage());
     }
-  }
-
-  function refresh(): void {
-    setIsRefreshing(true);
-    runDetached(
-      'Refreshing a member list',
-      Promise.all([
-        gateways.connectivity.refresh(),
-        refreshMemberLists(queryClient),
-      ]).finally(() => setIsRefreshing(false)),
-    );
   }
 
   return {

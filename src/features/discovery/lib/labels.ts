@@ -11,9 +11,9 @@ export function getCityLabel(city: City, isOutdated: boolean): string {
   return `${isOutdated ? 'Was in' : 'In'} ${city.name}`;
 }
 
-/** "Portland, Oregon" */
-export function formatCityName({ name, state }: City): string {
-  return state ? `${name}, ${state}` : name;
+/** "Browsing Portland, Oregon", with the state on a line of its own. */
+export function formatCityTitle({ name, state }: City): string {
+  return state ? `Browsing ${name},\n${state}` : `Browsing ${name}`;
 }
 
 /** "Oregon, United States of America" */

@@ -2,8 +2,7 @@ import { PIN_SIZE } from '../../../components/MapMarkers';
 import { createRandomPoints, type Point } from '../../../lib/randomPoint';
 
 export const MAX_PIN_COUNT = 20;
-const MIN_PIN_SIZE = 36;
-const PIN_SIZE_PER_RADIUS = 0.36;
+const MIN_PIN_SIZE = 34;
 /** Clears the verified tick, which overhangs its pin. */
 const PIN_GAP = 9;
 const RIM_GAP = 3;
@@ -11,7 +10,9 @@ const OWN_MARKER_RADIUS = 18;
 /** The "300 m" and "+N" labels, centred on the top and bottom of the rim. */
 const RIM_LABEL = { halfWidth: 32, halfHeight: 14 };
 
-const CANDIDATE_COUNT = 150;
+/** The least distance between slots, at which the unit disc holds about 20. */
+const SLOT_SPACING = 0.38;
+const CANDIDATE_COUNT = 1000;
 /** The own position and the two rim labels, in the slots' unit disc. */
 const RESERVED_POINTS: Point[] = [
   { x: 0, y: 0 },
@@ -25,20 +26,49 @@ function getDistance(from: Point, to: Point): number {
   return Math.hypot(from.x - to.x, from.y - to.y);
 }
 
-/** Mitchell's best-candidate sampling: every prefix is evenly spread. */
-function createSlots(): Point[] {
+function getRadius({ x, y }: Point): number {
+  return Math.hypot(x, y);
+}
+
+/** Poisson-disc sampling, from the rim inwards because that packs more densely. */
+function samplePoints(): Point[] {
+  const candidates = createRandomPoints(CANDIDATE_COUNT).sort(
+    (a, b) => getRadius(b) - getRadius(a),
+  );
   const points = [...RESERVED_POINTS];
-  const getClearance = (candidate: Point): number =>
-    Math.min(
-      BOUNDARY_RADIUS - Math.hypot(candidate.x, candidate.y),
-      ...points.map(point => getDistance(point, candidate)),
-    );
-  for (let index = 0; index < MAX_PIN_COUNT; index++) {
-    const candidates = createRandomPoints(CANDIDATE_COUNT);
-    const clearances = candidates.map(getClearance);
-    points.push(candidates[clearances.indexOf(Math.max(...clearances))]);
+  for (const candidate of candidates) {
+    if (points.every(point => getDistance(point, candidate) >= SLOT_SPACING)) {
+      points.push(candidate);
+    }
   }
   return points.slice(RESERVED_POINTS.length);
+}
+
+/** In farthest-point order, so that any number of first slots is evenly spread. */
+function createSlots(): Point[] {
+  const remaining = samplePoints();
+  const slots: Point[] = [];
+  const getClearance = (candidate: Point): number =>
+    Math.min(
+      BOUNDARY_RADIUS - getRadius(candidate),
+      ...[...RESERVED_POINTS, ...slots].map(point =>
+        getDistance(point, candidate),
+      ),
+    );
+  while (remaining.length > 0 && slots.length < MAX_PIN_COUNT) {
+    const clearances = remaining.map(getClearance);
+    const index = clearances.indexOf(Math.max(...clearances));
+    slots.push(...remaining.splice(index, 1));
+  }
+  return slots;
+}
+
+/** The largest size at which all slots fit, within the allowed sizes. */
+function getPinSize(radiusPoints: number): number {
+  const fittingSize =
+    (SLOT_SPACING * (radiusPoints - RIM_GAP) - PIN_GAP) /
+    (1 + SLOT_SPACING / 2);
+  return Math.min(PIN_SIZE, Math.max(MIN_PIN_SIZE, Math.floor(fittingSize)));
 }
 
 /** Gives members random points in the unit disc, unrelated to their positions. */
@@ -81,12 +111,7 @@ export function layOutPins(
   slots: Map<string, Point>,
   radiusPoints: number,
 ): PinLayout {
-  const pinSize = Math.round(
-    Math.min(
-      PIN_SIZE,
-      Math.max(MIN_PIN_SIZE, radiusPoints * PIN_SIZE_PER_RADIUS),
-    ),
-  );
+  const pinSize = getPinSize(radiusPoints);
   const pinRadius = pinSize / 2;
   const scale = (radiusPoints - pinRadius - RIM_GAP) / radiusPoints;
   const offsets = new Map<string, Point>();

@@ -75,9 +75,7 @@ export function GeofenceForm() {
     position &&
     geofences.some(({ center }) => isCenterFor(center, position))
   ) {
-    return (
-      <Hint text="To add another place, come back here when you’re there." />
-    );
+    return <Hint text="Add your next place when you’re there." />;
   }
   return (
     <Card style={styles.card}>

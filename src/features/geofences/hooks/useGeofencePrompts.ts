@@ -5,7 +5,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { useMainNavigation } from '../../../navigation/useMainNavigation';
 import type { StoredValueDefinition } from '../../../storage/StoredValue';
 
-export const storedWasGeofenceOffered: StoredValueDefinition<boolean> = {
+const storedWasGeofenceOffered: StoredValueDefinition<boolean> = {
   name: 'wasGeofenceOffered',
   initialValue: false,
 };

@@ -43,6 +43,9 @@ export class GeofenceStore {
   constructor(private readonly account: Account) {
     this.storageKey = `geofences.v1.${account.id}`;
     this.load();
+    account.onDelete(() =>
+      account.gateways.secureStorage.removeItem(this.storageKey),
+    );
     account.onResume(() => {
       if (this.store.getState().status === 'failed') {
         this.load();

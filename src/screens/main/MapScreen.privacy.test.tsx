@@ -1,0 +1,142 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { START_POSITION } from '../../../dev/gateways';
+import { buildMe, renderScreen, server } from '../../../dev/testing';
+import {
+  advanceSeconds,
+  buildEntry,
+  getPutBodies,
+  pressButton,
+  serveNearby,
+  withDiscoveryServices,
+} from '../../../dev/testing/discovery';
+import type { Me } from '../../api/types';
+import { createGeofenceStore } from '../../features/geofences/lib/GeofenceStore';
+import { MapScreen } from './MapScreen';
+
+const OFFER_TITLE = 'Stay off the map at home?';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  serveNearby([buildEntry('Ana')]);
+});
+
+async function renderMap(me: Partial<Me> = {}) {
+  const rendered = await renderScreen(withDiscoveryServices(MapScreen), {
+    me,
+    destinations: ['Geofences'],
+  });
+  await advanceSeconds(1);
+  return rendered;
+}
+
+function getHiddenSwitch() {
+  return screen.getByRole('switch', { name: 'Hidden Mode' });
+}
+
+async function toggleHidden() {
+  fireEvent.press(getHiddenSwitch());
+  await advanceSeconds(1);
+}
+
+describe('Hidden Mode', () => {
+  test('the invitation makes a hidden member visible', async () => {
+    const { account } = await renderMap({ hidden: true });
+
+    await pressButton('Go visible');
+
+    expect(account.me.get().hidden).toBe(false);
+  });
+
+  test('the control keeps the confirmed value while a change is pending', async () => {
+    server.onPut('/me/hidden').reply(() => new Promise(() => {}));
+    await renderMap();
+
+    await toggleHidden();
+
+    expect(getHiddenSwitch()).toBeBusy();
+    expect(getHiddenSwitch()).not.toBeChecked();
+  });
+
+  test('a failed change stays on screen until a retry succeeds', async () => {
+    server.onPut('/me/hidden').networkError();
+    await renderMap();
+    await toggleHidden();
+    await advanceSeconds(10);
+    expect(screen.getByText('You’re not hidden yet')).toBeOnTheScreen();
+    expect(getHiddenSwitch()).not.toBeChecked();
+    server.onPut('/me/hidden').reply(200, buildMe({ hidden: true }));
+
+    await pressButton('Retry');
+    await advanceSeconds(1);
+
+    expect(getHiddenSwitch()).toBeChecked();
+    expect(screen.queryByText('You’re not hidden yet')).toBeNull();
+  });
+
+  test('a change whose response was lost is read back from the server', async () => {
+    await renderMap({ hidden: true });
+    server.onPut('/me/hidden').timeout();
+    server.onGet('/me').reply(200, buildMe({ hidden: false }));
+
+    await toggleHidden();
+
+    expect(getHiddenSwitch()).not.toBeChecked();
+  });
+});
+
+describe('geofences', () => {
+  test('accepting the offer opens Private places', async () => {
+    const { navigation } = await renderMap({ hidden: true });
+    await toggleHidden();
+
+    await pressButton('Add a private place');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Geofences');
+  });
+
+  test('the offer is made once', async () => {
+    await renderMap({ hidden: true });
+    await toggleHidden();
+    expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
+    await pressButton('Not now');
+
+    await toggleHidden();
+    await toggleHidden();
+
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  test('claims concealment only after the server has the report', async () => {
+    const { account } = await renderMap();
+
+    await act(() =>
+      account.getService(createGeofenceStore).add('Home', START_POSITION),
+    );
+    expect(screen.getByText('You’re near Home')).toBeOnTheScreen();
+    expect(screen.getByText(/Taking you off the map/)).toBeOnTheScreen();
+
+    await advanceSeconds(10);
+    expect(screen.getByText(/you’re not on anyone’s map/)).toBeOnTheScreen();
+  });
+
+  test('a new device says why the member is hidden', async () => {
+    await renderMap({ hidden: true, usesGeofences: true });
+
+    expect(
+      screen.getByText('Your private places aren’t on this phone yet.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('going visible on a new device needs a confirmation', async () => {
+    await renderMap({ hidden: true, usesGeofences: true });
+
+    await toggleHidden();
+    expect(getPutBodies('/me/hidden')).toEqual([]);
+    await pressButton('Go visible without them');
+    await advanceSeconds(1);
+
+    expect(getPutBodies('/me/geofences')).toEqual([{ usesGeofences: false }]);
+    expect(getPutBodies('/me/hidden')).toEqual([{ hidden: false }]);
+  });
+});
