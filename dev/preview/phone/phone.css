@@ -166,3 +166,8 @@ body,
   background: #0066d6;
   color: white;
 }
+
+/* A multiline TextInput grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

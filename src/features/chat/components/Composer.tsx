@@ -13,7 +13,6 @@ import { useNotificationPrompt } from '../../../notifications/useNotificationPro
 import {
   createThemedStyles,
   maxFontScale,
-  radius,
   spacing,
   targetSize,
   typography,
@@ -146,7 +145,6 @@ const useStyles = createThemedStyles(
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.sm + spacing.xxs,
       paddingBottom: spacing.sm + spacing.xxs,
-      borderRadius: radius.lg,
       fontSize: typography.body.fontSize,
       color: colors.text,
     },

@@ -69,6 +69,7 @@ export function ConversationRow({
             weight={isUnread ? 'bold' : 'regular'}
             color={isUnread ? 'primaryText' : 'textSecondary'}
             maxFontSizeMultiplier={1.3}
+            style={styles.time}
           >
             {time}
           </Text>
@@ -124,6 +125,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  time: { flexShrink: 0 },
   previewLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   preview: { flex: 1, marginRight: spacing.xs },
 }));

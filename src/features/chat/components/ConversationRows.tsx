@@ -58,9 +58,9 @@ export function ConversationRows({
         <View style={{ paddingBottom: bottomInset + spacing.lg }}>
           {list.hasMore && (
             <PagingStatus
-              hasFailed={list.error !== null}
-              retryLabel="Load more"
-              onRetry={list.loadMore}
+              isLoading={list.isLoadingMore}
+              label="Load more"
+              onLoad={list.loadMore}
             />
           )}
         </View>
@@ -77,7 +77,7 @@ function StaleListBanner({ list }: { list: ChatList }) {
       <Banner
         icon={WifiOff}
         title="You’re offline"
-        message="Messages you write will send when you reconnect."
+        message="Messages send when you reconnect."
         style={styles.banner}
       />
     );

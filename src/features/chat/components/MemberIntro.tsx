@@ -26,7 +26,7 @@ export function MemberIntro({
   const me = useMe();
   return (
     <Card style={styles.card}>
-      <Avatar name={displayName} uri={thumbUrl} size={96} />
+      <Avatar name={displayName} uri={thumbUrl} size={80} />
       <MemberName
         name={displayName}
         age={age}
@@ -38,7 +38,7 @@ export function MemberIntro({
           variant="footnote"
           color="textSecondary"
           align="center"
-          numberOfLines={3}
+          numberOfLines={2}
         >
           {profile.bio}
         </Text>
@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginHorizontal: spacing.lg,
     marginBottom: spacing.md,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs,
   },
 });

@@ -20,6 +20,9 @@ const POSITION_ANCHORING = {
   shouldRestorePosition: (row: ThreadRow) => row.type === 'message',
 };
 
+/** In screen heights. The list follows new content that ends within this distance. */
+const FOLLOW_THRESHOLD = 0.5;
+
 interface MessageListProps {
   ref: Ref<LegendListRef>;
   thread: ThreadView;
@@ -27,7 +30,6 @@ interface MessageListProps {
   intro: ReactElement | null;
   /** The height that the floating dock covers. */
   bottomInset: number;
-  onScrolledAwayChange(isScrolledAway: boolean): void;
 }
 
 export function MessageList({
@@ -35,16 +37,15 @@ export function MessageList({
   thread,
   intro,
   bottomInset,
-  onScrolledAwayChange,
 }: MessageListProps) {
   const insets = useSafeAreaInsets();
   const peerName = thread.participant?.displayName ?? UNKNOWN_MEMBER_NAME;
   const canWrite = !['sentRequest', 'unavailable'].includes(thread.mode);
   const pagingStatus = (
     <PagingStatus
-      hasFailed={thread.error !== null}
-      retryLabel="Load earlier messages"
-      onRetry={thread.loadOlder}
+      isLoading={thread.isLoadingOlder}
+      label="Load earlier messages"
+      onLoad={thread.loadOlder}
     />
   );
   return (
@@ -62,15 +63,10 @@ export function MessageList({
       recycleItems={false}
       initialScrollAtEnd
       maintainScrollAtEnd
+      maintainScrollAtEndThreshold={FOLLOW_THRESHOLD}
       maintainVisibleContentPosition={POSITION_ANCHORING}
       onStartReached={thread.loadOlder}
       onStartReachedThreshold={1}
-      onScroll={({ nativeEvent }) => {
-        const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-        const heightBelow =
-          contentSize.height - contentOffset.y - layoutMeasurement.height;
-        onScrolledAwayChange(heightBelow > layoutMeasurement.height / 2);
-      }}
       keyboardDismissMode="interactive"
       keyboardLiftBehavior="whenAtEnd"
       keyboardOffset={insets.bottom}

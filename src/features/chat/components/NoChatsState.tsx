@@ -13,7 +13,7 @@ const MAX_DIAMETER = 248;
 
 export function NoChatsState({ onOpenMap }: { onOpenMap(): void }) {
   const styles = useStyles();
-  const diameter = Math.min(MAX_DIAMETER, useWindowDimensions().height * 0.29);
+  const diameter = Math.min(MAX_DIAMETER, useWindowDimensions().height * 0.28);
   const greeting = (
     <View style={styles.greeting}>
       <Text weight="bold" color="onFill" allowFontScaling={false}>

@@ -8,28 +8,20 @@ import { Section } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useAccount, useStoredValue } from '../../../context/AccountContext';
 import { usePermissionStatus } from '../../../context/RuntimeContext';
+import { usePermissionPrompt } from '../../../context/usePermissionPrompt';
 import { runDetached } from '../../../lib/logError';
 import { storedNotificationChannels } from '../../../notifications/notificationSettings';
 
 export function NotificationSettings() {
-  const { gateways, permissions, storage } = useAccount();
+  const { storage } = useAccount();
   const channels = useStoredValue(storedNotificationChannels);
   const status = usePermissionStatus('notifications');
-  const isRequestable = status === 'requestable';
+  const prompt = usePermissionPrompt('notifications', 'Allow notifications');
 
   function saveChannels(changes: Partial<typeof channels>): void {
     runDetached(
       'Storing notification settings',
       storage.open(storedNotificationChannels).set({ ...channels, ...changes }),
-    );
-  }
-
-  function requestPermission(): void {
-    runDetached(
-      'Requesting notifications',
-      isRequestable
-        ? permissions.request('notifications')
-        : gateways.permissions.openSettings(),
     );
   }
 
@@ -41,12 +33,8 @@ export function NotificationSettings() {
             icon={BellOff}
             iconColor="warning"
             title="Notifications are off"
-            subtitle={
-              isRequestable
-                ? 'Allow them to hear about new messages.'
-                : 'Allow them in your phone’s settings.'
-            }
-            onPress={requestPermission}
+            subtitle={prompt.label}
+            onPress={prompt.onPress}
           />
         )}
         <SwitchRow

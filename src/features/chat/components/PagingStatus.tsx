@@ -4,29 +4,23 @@ import { Button } from '../../../components/Button';
 import { spacing, targetSize, useTheme } from '../../../theme';
 
 interface PagingStatusProps {
-  hasFailed: boolean;
-  retryLabel: string;
-  onRetry(): void;
+  isLoading: boolean;
+  label: string;
+  onLoad(): void;
 }
 
-/** The edge of a list that has another page. Both states are equally high. */
-export function PagingStatus({
-  hasFailed,
-  retryLabel,
-  onRetry,
-}: PagingStatusProps) {
+/**
+ * The edge of a list that has another page. Scrolling loads the page, so the
+ * button shows only after a failure. Both states are equally high.
+ */
+export function PagingStatus({ isLoading, label, onLoad }: PagingStatusProps) {
   const { colors } = useTheme();
   return (
     <View style={styles.status}>
-      {hasFailed ? (
-        <Button
-          label={retryLabel}
-          variant="secondary"
-          size="sm"
-          onPress={onRetry}
-        />
-      ) : (
+      {isLoading ? (
         <ActivityIndicator color={colors.primaryText} />
+      ) : (
+        <Button label={label} variant="secondary" size="sm" onPress={onLoad} />
       )}
     </View>
   );

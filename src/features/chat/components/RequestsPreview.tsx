@@ -33,7 +33,11 @@ export function RequestsPreview({
           </Text>
           <CountBadge count={requestCount} />
         </View>
-        <Text variant="footnote" color="textSecondary">
+        <Text
+          variant="footnote"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.3}
+        >
           You choose who to answer
         </Text>
       </View>

@@ -1,15 +1,18 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useRef, useState } from 'react';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Banner } from '../../../components/Banner';
 import { Fade } from '../../../components/Fade';
 import { IconButton } from '../../../components/IconButton';
 import { runDetached } from '../../../lib/logError';
 import { spacing, targetSize, useTheme } from '../../../theme';
+import { useMessageAnnouncement } from '../hooks/useMessageAnnouncement';
 import type { ThreadView } from '../hooks/useThread';
 import type { ThreadActions } from '../hooks/useThreadActions';
 import { MemberIntro } from './MemberIntro';
@@ -32,6 +35,17 @@ export function ThreadBody({ userId, thread, actions }: ThreadBodyProps) {
   const [dockHeight, setDockHeight] = useState(paddingBottom + targetSize.lg);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   const { participant, profile, mode } = thread;
+  useMessageAnnouncement(thread.conversation);
+
+  useEffect(
+    () =>
+      listRef.current
+        ?.getState()
+        .listen('isWithinMaintainScrollAtEndThreshold', isFollowing =>
+          setIsScrolledAway(!isFollowing),
+        ),
+    [],
+  );
 
   function scrollToLatest(): void {
     const scroll = listRef.current?.scrollToEnd({ animated: !isMotionReduced });
@@ -53,8 +67,15 @@ export function ThreadBody({ userId, thread, actions }: ThreadBodyProps) {
           ) : null
         }
         bottomInset={dockHeight + spacing.sm}
-        onScrolledAwayChange={setIsScrolledAway}
       />
+      {thread.isIncomplete && (
+        <Banner
+          icon={CircleAlert}
+          title="Some messages didn’t load"
+          action={{ label: 'Retry', onPress: thread.retry }}
+          style={styles.banner}
+        />
+      )}
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         style={styles.sticky}
@@ -90,6 +111,12 @@ export function ThreadBody({ userId, thread, actions }: ThreadBodyProps) {
 }
 
 const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
+  },
   sticky: {
     position: 'absolute',
     left: 0,

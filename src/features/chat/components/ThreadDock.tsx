@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { isolateDirection } from '../../../lib/text';
-import { spacing } from '../../../theme';
+import { createThemedStyles, radius, spacing } from '../../../theme';
 import { useDraft } from '../hooks/useDraft';
 import type { ThreadView } from '../hooks/useThread';
 import type { ThreadActions } from '../hooks/useThreadActions';
@@ -21,10 +20,11 @@ interface ThreadDockProps {
 /** The composer, or the panel that replaces it in the thread's mode. */
 export function ThreadDock({
   userId,
-  thread: { mode, participant },
+  thread: { mode, participant, rows },
   actions,
   onSent,
 }: ThreadDockProps) {
+  const styles = useStyles();
   const [hasPressedReply, setHasPressedReply] = useState(false);
   // Stays true when the member deletes the draft, so the composer stays too.
   const [hasWritten, setHasWritten] = useState(false);
@@ -48,7 +48,7 @@ export function ThreadDock({
   }
   return (
     <>
-      {(mode === 'new' || mode === 'sentRequest') && (
+      {(mode === 'sentRequest' || (mode === 'new' && rows.length === 0)) && (
         <Text
           variant="footnote"
           color="textSecondary"
@@ -57,7 +57,7 @@ export function ThreadDock({
           style={styles.hint}
         >
           {mode === 'new'
-            ? `Say hello. You can send one message until ${name} replies.`
+            ? 'You can send one message until they reply.'
             : `You can send more once ${name} replies.`}
         </Text>
       )}
@@ -71,6 +71,15 @@ export function ThreadDock({
   );
 }
 
-const styles = StyleSheet.create({
-  hint: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  // Opaque, because the list scrolls under the dock.
+  hint: {
+    alignSelf: 'center',
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.background,
+  },
+}));

@@ -28,7 +28,7 @@ export function UnavailablePanel({ userId, actions }: UnavailablePanelProps) {
   return (
     <DockPanel
       title="This chat is no longer available"
-      message="If something felt wrong, you can still tell us."
+      message="If something felt wrong, tell us."
       buttons={[
         {
           label: 'Block',

@@ -20,6 +20,7 @@ export interface ChatList {
   /** False until the first response, unless the device has a stored list. */
   hasLoaded: boolean;
   hasMore: boolean;
+  isLoadingMore: boolean;
   /** True only for a refresh that the member asked for. */
   isRefreshing: boolean;
   error: unknown;
@@ -46,6 +47,7 @@ export function useChatList(section: ConversationSection): ChatList {
     requestCount: selectSummary(state).requestCount,
     hasLoaded: state.hasLoaded,
     hasMore: state.nextCursors[section] !== null,
+    isLoadingMore: state.isLoadingMore,
     isRefreshing,
     error: state.error,
     refresh() {

@@ -9,7 +9,11 @@ import { useAccount, useService } from '../../../context/AccountContext';
 import { runDetached } from '../../../lib/logError';
 import { useMemberProfile } from '../../discovery/hooks/useMemberProfile';
 import { createChat } from '../lib/Chat';
-import { hasOlderMessages, hasRecentHistory } from '../lib/messageHistory';
+import {
+  findGap,
+  hasOlderMessages,
+  hasRecentHistory,
+} from '../lib/messageHistory';
 import { storedOutbox } from '../lib/Outbox';
 import { getThreadMode, type ThreadMode } from '../lib/threadMode';
 import { buildThreadRows, type ThreadRow } from '../lib/threadRows';
@@ -23,6 +27,9 @@ export interface ThreadView {
   rows: ThreadRow[];
   isLoading: boolean;
   hasOlder: boolean;
+  isLoadingOlder: boolean;
+  /** True when messages between the loaded ones failed to load. */
+  isIncomplete: boolean;
   error: unknown;
   loadOlder(): void;
   retry(): void;
@@ -36,7 +43,9 @@ export function useThread(userId: string, preview?: Participant): ThreadView {
   useEffect(() => thread.open(), [thread]);
   useFocusEffect(useCallback(() => reads.focus(thread), [reads, thread]));
 
-  const { messages, hasSettled, isRemoved, error } = useStore(thread.store);
+  const { messages, hasSettled, isLoadingOlder, isRemoved, error } = useStore(
+    thread.store,
+  );
   const conversation = useStore(
     conversations.store,
     state => state.conversations[userId],
@@ -81,6 +90,8 @@ export function useThread(userId: string, preview?: Participant): ThreadView {
     isLoading:
       (!hasSettled && !hasContent) || (!participant && profileQuery.isLoading),
     hasOlder: hasOlderMessages(messages),
+    isLoadingOlder,
+    isIncomplete: error !== null && findGap(messages) !== undefined,
     error: participant ? error : (error ?? profileQuery.error),
     loadOlder: () => runDetached('Loading older messages', thread.loadOlder()),
     retry: () =>

@@ -36,9 +36,11 @@ export class Chat {
     this.conversations = new ConversationList(account);
     this.threads = new ThreadCache(account, this.conversations);
     this.reads = new ReadTracker(account, this.socket, this.conversations);
-    this.outbox = new Outbox(account, this.socket, (entry, ack) =>
-      this.handleAck(entry, ack),
-    );
+    this.outbox = new Outbox(account, this.socket, {
+      onAck: (entry, ack) => this.handleAck(entry, ack),
+      // A refusal can mean that the conversation changed without an event.
+      onRefusal: ({ recipient }) => this.refreshConversation(recipient.userId),
+    });
   }
 
   /** Idempotent. Chat then runs until the account closes. */
@@ -121,13 +123,20 @@ export class Chat {
     const { senderId, recipientId } = message;
     const userId = senderId === this.account.id ? recipientId : senderId;
     const conversation = this.conversations.get(userId);
-    if (conversation) {
+    if (conversation || senderId === this.account.id) {
       this.threads.get(userId).addMessage(message);
     }
     // The `conversation:update` that precedes each message was lost.
     if (!conversation || conversation.lastMessage.sequence < message.sequence) {
-      runDetached('Catching up', this.conversations.refreshOne(userId));
+      this.refreshConversation(userId);
     }
+  }
+
+  private refreshConversation(userId: string): void {
+    runDetached(
+      'Refreshing a conversation',
+      this.conversations.refreshOne(userId),
+    );
   }
 
   private handleReceipt(receipt: Schemas['ReadReceipt']): void {

@@ -33,6 +33,7 @@ interface Snapshot {
 
 export interface ConversationListState extends Snapshot {
   nextCursors: Record<ConversationSection, string | null>;
+  isLoadingMore: boolean;
   /** Why the last request failed. */
   error: unknown;
 }
@@ -55,13 +56,13 @@ export class ConversationList {
   /** `revision` at each conversation's last change that a list page did not cause. */
   private readonly changeRevisions = new Map<string, number>();
   private revision = 0;
-  private isLoadingMore = false;
 
   constructor(private readonly account: Account) {
     const snapshot = account.storage.open(storedConversations);
     this.store = createStore<ConversationListState>(() => ({
       ...snapshot.get(),
       nextCursors: { chats: null, requests: null },
+      isLoadingMore: false,
       error: null,
     }));
     this.store.subscribe(state =>
@@ -136,10 +137,10 @@ export class ConversationList {
 
   async loadMore(section: ConversationSection): Promise<void> {
     const cursor = this.store.getState().nextCursors[section];
-    if (cursor === null || this.isLoadingMore) {
+    if (cursor === null || this.store.getState().isLoadingMore) {
       return;
     }
-    this.isLoadingMore = true;
+    this.setState({ isLoadingMore: true });
     await this.recordError(async () => {
       const { revision } = this;
       const page = await fetchConversations(this.account.http, section, cursor);
@@ -149,9 +150,7 @@ export class ConversationList {
         conversations: this.mergePage(page.results, revision),
         nextCursors: { ...nextCursors, [section]: page.nextCursor },
       });
-    }).finally(() => {
-      this.isLoadingMore = false;
-    });
+    }).finally(() => this.setState({ isLoadingMore: false }));
   }
 
   private readonly refreshSummary = coalesce(async () => {

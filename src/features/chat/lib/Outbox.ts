@@ -53,7 +53,10 @@ export const storedOutbox: StoredValueDefinition<OutboxEntry[]> = {
   isUnsent: true,
 };
 
-type AckListener = (entry: OutboxEntry, ack: Schemas['SendMessageAck']) => void;
+interface OutboxListener {
+  onAck(entry: OutboxEntry, ack: Schemas['SendMessageAck']): void;
+  onRefusal(entry: OutboxEntry): void;
+}
 
 /**
  * Sends stored messages in order, one ack at a time. An entry leaves only with
@@ -67,7 +70,7 @@ export class Outbox {
   constructor(
     account: Account,
     private readonly socket: SocketClient,
-    private readonly onAck: AckListener,
+    private readonly listener: OutboxListener,
   ) {
     this.entries = account.storage.open(storedOutbox);
     socket.on('connect', () => this.flush());
@@ -118,7 +121,8 @@ export class Outbox {
     this.isSending = true;
     try {
       const payload = { clientId, recipientId: recipient.userId, body };
-      this.onAck(entry, await this.socket.request('message:send', payload));
+      const ack = await this.socket.request('message:send', payload);
+      this.listener.onAck(entry, ack);
       this.remove(clientId);
     } catch (error) {
       if (hasErrorCode(error, ...TRANSIENT_CODES)) {
@@ -129,6 +133,7 @@ export class Outbox {
       this.update(entries =>
         entries.map(item => (item === entry ? { ...item, refusal } : item)),
       );
+      this.listener.onRefusal(entry);
     } finally {
       this.isSending = false;
     }

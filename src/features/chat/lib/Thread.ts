@@ -17,6 +17,7 @@ export interface ThreadState {
   messages: Message[];
   /** True once the first `sync` has succeeded or failed. */
   hasSettled: boolean;
+  isLoadingOlder: boolean;
   /** True when a block, ban or deletion hid the conversation. */
   isRemoved: boolean;
   /** Why the last request failed. */
@@ -29,7 +30,6 @@ export class Thread {
 
   private openCount = 0;
   private olderCursor?: string;
-  private isLoadingOlder = false;
 
   constructor(
     readonly userId: string,
@@ -40,6 +40,7 @@ export class Thread {
     this.store = createStore<ThreadState>(() => ({
       messages: storedMessages,
       hasSettled: false,
+      isLoadingOlder: false,
       isRemoved: false,
       error: null,
     }));
@@ -67,11 +68,8 @@ export class Thread {
   /** Adds a live message, and fetches any that its `sequence` shows to be missing. */
   addMessage(message: Message): void {
     this.merge([message]);
-    if (findGap(this.getMessages()) !== undefined) {
-      runDetached(
-        'Catching up',
-        this.recordError(() => this.fillGap()),
-      );
+    if (this.hasMissingMessages()) {
+      runDetached('Catching up', this.recordError(this.fetchMissingMessages));
     }
   }
 
@@ -88,31 +86,40 @@ export class Thread {
     this.recordError(async () => {
       await Promise.all([
         this.conversations.refreshOne(this.userId),
-        this.loadRecentHistory(),
+        this.fetchMissingMessages(),
       ]);
       // The refresh may have found the conversation, or newer messages.
-      await this.loadRecentHistory();
+      await this.fetchMissingMessages();
     }).finally(() => this.store.setState({ hasSettled: true })),
   );
 
   async loadOlder(): Promise<void> {
-    if (this.isLoadingOlder || !hasOlderMessages(this.getMessages())) {
+    const { isLoadingOlder, messages } = this.store.getState();
+    if (isLoadingOlder || !hasOlderMessages(messages)) {
       return;
     }
-    this.isLoadingOlder = true;
-    await this.recordError(() => this.fetchOlderPage()).finally(() => {
-      this.isLoadingOlder = false;
-    });
+    this.store.setState({ isLoadingOlder: true });
+    await this.recordError(() => this.fetchOlderPage()).finally(() =>
+      this.store.setState({ isLoadingOlder: false }),
+    );
   }
 
-  private async loadRecentHistory(): Promise<void> {
+  private hasMissingMessages(): boolean {
+    const messages = this.getMessages();
+    return (
+      findGap(messages) !== undefined ||
+      (this.isOpen() && !hasRecentHistory(messages))
+    );
+  }
+
+  private readonly fetchMissingMessages = coalesce(async () => {
     await this.fillGap();
-    if (!hasRecentHistory(this.getMessages())) {
+    if (this.isOpen() && !hasRecentHistory(this.getMessages())) {
       await this.fetchOlderPage();
     }
-  }
+  });
 
-  private readonly fillGap = coalesce(async () => {
+  private async fillGap(): Promise<void> {
     const messages = this.getMessages();
     const afterSequence = findGap(messages);
     if (afterSequence === undefined) {
@@ -134,7 +141,7 @@ export class Thread {
         ),
       }));
     }
-  });
+  }
 
   /** Stored messages have no cursor, so this skips pages that are already known. */
   private async fetchOlderPage(): Promise<void> {
@@ -143,6 +150,10 @@ export class Thread {
       const page = await fetchMessages(this.http, oldest.conversationId, {
         cursor: this.olderCursor,
       });
+      // The page no longer adjoins a history that was replaced meanwhile.
+      if (this.getMessages()[0] !== oldest) {
+        return;
+      }
       this.olderCursor = page.nextCursor ?? undefined;
       this.merge(page.results);
     } while (this.olderCursor && this.getMessages()[0] === oldest);

@@ -1,0 +1,81 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
+
+import { ChatScreen } from '../../src/screens/main/ChatScreen';
+import { advanceTime, ANA, launchChat } from './chat';
+import { renderInRuntime, type RouteOptions } from './renderScreen';
+import type { SignedInOptions } from './testRuntime';
+
+type Launch = Awaited<ReturnType<typeof launchChat>>;
+type RenderOptions = SignedInOptions & RouteOptions & { launch?: Launch };
+
+const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 5000 };
+const ROW_LAYOUT = { ...LIST_LAYOUT, height: 64 };
+const DESTINATIONS = ['Chat', 'ChatRequests', 'MemberProfile', 'Report'];
+const SETTLE_MS = 500;
+
+// The mocked scroll view has no native node, which Reanimated warns about.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+/** Legend List shows its rows only once it and they have been measured. */
+function layOutLists(): void {
+  for (const list of screen.queryAllByTestId(/-list$/)) {
+    fireEvent(list, 'layout', { nativeEvent: { layout: LIST_LAYOUT } });
+    const rows = list.findAll(
+      node => String(node.type) === 'View' && node.props.onLayout,
+    );
+    act(() =>
+      rows.forEach(row =>
+        row.props.onLayout({ nativeEvent: { layout: ROW_LAYOUT } }),
+      ),
+    );
+  }
+}
+
+/** Runs `action`, then the requests and renders that follow from it. */
+export async function runAndSettle(action?: () => unknown): Promise<void> {
+  await act(async () => {
+    action?.();
+    await advanceTime();
+  });
+  layOutLists();
+  await act(() => advanceTime(SETTLE_MS));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  const button = screen.getAllByRole('button', { name }).at(-1)!;
+  return runAndSettle(() => fireEvent.press(button));
+}
+
+/** Renders `Screen` with chat running; in `launch`, if there is one already. */
+export async function renderChatScreen(
+  Screen: ComponentType<any>,
+  options: RenderOptions = {},
+) {
+  const launch = options.launch ?? (await launchChat(options));
+  const rendered = await renderInRuntime(launch.runtime, Screen, {
+    destinations: DESTINATIONS,
+    ...options,
+  });
+  await runAndSettle();
+  return { ...launch, ...rendered };
+}
+
+/** Renders the thread with `ANA`. */
+export function renderThread(options?: RenderOptions) {
+  const params = { userId: ANA.userId, preview: ANA };
+  return renderChatScreen(ChatScreen, { params, ...options });
+}
+
+export function typeMessage(text: string): void {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+}
+
+export function sendMessage(text: string): Promise<void> {
+  typeMessage(text);
+  return pressButton('Send');
+}

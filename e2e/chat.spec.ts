@@ -1,0 +1,214 @@
+import { expect, findRows, sendMessage, test, type Phone } from './support';
+import {
+  getBubble,
+  getChatRow,
+  getMessageInput,
+  openChat,
+  openChatFromMap,
+  startConversation,
+  typeAndSend,
+} from './support/chat';
+
+function getButton({ page }: Phone, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+test('acceptance check 4: request limit', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const bruno = await createMember('Bruno');
+  const anaPhone = await openPhone(ana);
+  const brunoPhone = await openPhone(bruno);
+
+  await openChatFromMap(anaPhone, bruno);
+  await typeAndSend(anaPhone, 'Hello Bruno');
+
+  await expect(anaPhone.page.getByText('Wait for a reply')).toBeVisible();
+  await expect(getMessageInput(anaPhone)).not.toBeEditable();
+
+  await openChat(brunoPhone, 'Ana');
+  await getButton(brunoPhone, 'Reply').click();
+  await typeAndSend(brunoPhone, 'Hello Ana');
+  await expect(getBubble(anaPhone, 'Hello Ana')).toBeVisible();
+  await typeAndSend(anaPhone, 'Coffee?');
+
+  await expect(getBubble(brunoPhone, 'Coffee?')).toBeVisible();
+  await expect(getBubble(anaPhone, 'Coffee?')).toHaveAccessibleName(/Read$/);
+  const { data } = await ana.api.get(`/conversations/with/${bruno.id}`);
+  expect(data.state).toBe('active');
+});
+
+test('acceptance check 5: ignored request', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const bruno = await createMember('Bruno');
+  await sendMessage(ana, bruno, 'Hello Bruno');
+  const anaPhone = await openPhone(ana);
+  const brunoPhone = await openPhone(bruno);
+  await openChat(anaPhone, 'Bruno');
+  await expect(anaPhone.page.getByText('Wait for a reply')).toBeVisible();
+  const { data: listBefore } = await ana.api.get('/conversations');
+
+  await openChat(brunoPhone, 'Ana');
+  await getButton(brunoPhone, 'Ignore').click();
+
+  await expect(brunoPhone.page.getByText('Say hello to someone')).toBeVisible();
+  await expect(getChatRow(brunoPhone, 'Ana')).toBeHidden();
+  await expect(anaPhone.page.getByText('Wait for a reply')).toBeVisible();
+  await expect(getBubble(anaPhone, 'Hello Bruno')).toHaveAccessibleName(
+    /Sent$/,
+  );
+  expect((await ana.api.get('/conversations')).data).toEqual(listBefore);
+});
+
+test('sends messages queued offline in order, after a restart', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const bruno = await createMember('Bruno');
+  await startConversation(bruno, ana);
+  const phone = await openPhone(ana);
+  await openChat(phone, 'Bruno');
+  await expect(getBubble(phone, 'Hello!')).toBeVisible();
+
+  await phone.updateDevice({ isOnline: false });
+  for (const body of ['One', 'Two', 'Three']) {
+    await typeAndSend(phone, body);
+  }
+  await phone.restartApp();
+  await openChat(phone, 'Bruno');
+  await expect(getBubble(phone, 'Hello!')).toBeVisible();
+  await expect(getBubble(phone, 'Three')).toHaveAccessibleName(/Pending$/);
+  await phone.updateDevice({ isOnline: true });
+
+  await expect(getBubble(phone, 'Three')).toHaveAccessibleName(/Sent$/);
+  const rows = await findRows<{ sequence: number; body: string }>(
+    'chat.Message',
+    { sender_id: ana.id },
+  );
+  rows.sort((left, right) => left.sequence - right.sequence);
+  expect(rows.map(row => row.body)).toEqual([
+    'Hi there',
+    'One',
+    'Two',
+    'Three',
+  ]);
+});
+
+test('catches up on messages that arrived while offline', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const bruno = await createMember('Bruno');
+  await startConversation(ana, bruno);
+  const phone = await openPhone(ana);
+  await openChat(phone, 'Bruno');
+  await expect(getBubble(phone, 'Hello!')).toBeVisible();
+  const bodies = ['One', 'Two', 'Three', 'Four', 'Five'];
+
+  await phone.updateDevice({ isOnline: false });
+  for (const body of bodies) {
+    await sendMessage(bruno, ana, body);
+  }
+  await phone.updateDevice({ isOnline: true });
+
+  for (const body of bodies) {
+    await expect(getBubble(phone, body)).toBeInViewport();
+  }
+});
+
+test('pages history upward without moving the visible messages', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const bruno = await createMember('Bruno');
+  await startConversation(ana, bruno);
+  for (let number = 1; number <= 80; number++) {
+    await sendMessage(bruno, ana, `Message ${number}`);
+  }
+  const phone = await openPhone(ana);
+  const { page } = phone;
+  const olderPageRoute = new Promise<{ continue(): Promise<void> }>(resolve =>
+    page.route(/\/messages\?cursor=/, resolve),
+  );
+  const scrollUpTo = (body: string) =>
+    expect(async () => {
+      await page.mouse.wheel(0, -600);
+      await expect(getBubble(phone, body)).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+  await openChat(phone, 'Bruno');
+  await expect(getBubble(phone, 'Message 80')).toBeInViewport();
+  await getBubble(phone, 'Message 78').hover();
+  await scrollUpTo('Message 31');
+  const anchor = getBubble(phone, 'Message 33');
+  await anchor.hover();
+  const boxBefore = await anchor.boundingBox();
+
+  await (await olderPageRoute).continue();
+
+  await expect(getBubble(phone, 'Message 30')).toBeAttached();
+  await expect.poll(() => anchor.boundingBox()).toEqual(boxBefore);
+  await scrollUpTo('Hello!');
+});
+
+test('opens the thread of a pressed notification', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const bruno = await createMember('Bruno');
+  const phone = await openPhone(ana);
+  await phone.openTab('Chats');
+  await expect(phone.page.getByText('Say hello to someone')).toBeVisible();
+  await phone.updateDevice({ isForeground: false });
+  await sendMessage(bruno, ana, 'Hello Ana');
+
+  await phone.page.getByRole('button', { name: 'Notification' }).click();
+
+  await expect(getBubble(phone, 'Hello Ana')).toBeVisible();
+  await expect(getButton(phone, 'Reply')).toBeVisible();
+});
+
+test('shows another account on the same phone nothing of the first', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const bruno = await createMember('Bruno');
+  const camila = await createMember('Camila');
+  await startConversation(ana, bruno);
+  const phone = await openPhone(ana);
+  const { page } = phone;
+  await openChat(phone, 'Bruno');
+  await phone.updateDevice({ isOnline: false });
+  await typeAndSend(phone, 'Unsent secret');
+  await getMessageInput(phone).fill('Draft secret');
+  await getButton(phone, 'Back').click();
+
+  await phone.openTab('Profile');
+  await getButton(phone, 'Sign out').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Sign out/ })
+    .click();
+  await phone.updateDevice({ isOnline: true });
+  await page.getByRole('button', { name: /Sign in/ }).click();
+  await page.getByLabel('Email').fill(camila.email);
+  await page.getByLabel('Password', { exact: true }).fill(camila.password);
+  await getButton(phone, 'Sign in').click();
+
+  await phone.openTab('Chats');
+  await expect(page.getByText('Say hello to someone')).toBeVisible();
+  await phone.openTab('Map');
+  await openChatFromMap(phone, bruno);
+  await expect(getMessageInput(phone)).toBeEmpty();
+  await expect(page.getByText(/secret|Hi there/)).toHaveCount(0);
+  expect(await findRows('chat.Message', { body: 'Unsent secret' })).toEqual([]);
+});
