@@ -39,6 +39,32 @@ def test_address_ignores_case_and_outer_spaces(anonymous_client):
     assert sign_in(anonymous_client, "\u00a0ana@EXAMPLE.com").status_code == 200
 
 
+@pytest.mark.parametrize(
+    ("registered", "typed"),
+    [
+        (EMAIL, f"{EMAIL}\u200b"),
+        (EMAIL, f"\u202a{EMAIL}\u202c"),
+        (EMAIL, f"\ufeff {EMAIL}"),
+        (EMAIL, "ana@exam\u00adple.com"),
+        (EMAIL, "ａｎａ＠example。com"),
+        ("ana@bücher.example", "ana@xn--bcher-kva.example"),
+    ],
+)
+def test_spellings_of_one_mailbox_share_an_account(anonymous_client, registered, typed):
+    register(anonymous_client, registered)
+
+    tokens = sign_in(anonymous_client, typed).json()
+
+    assert get_me(anonymous_client, tokens).json()["email"] == registered
+
+
+@pytest.mark.parametrize("email", [f"ana@{'ä' * 60}.example", "ana@a\ufffd.example", "\u200b"])
+def test_undeliverable_address_is_refused(anonymous_client, email):
+    response = anonymous_client.post("/auth/code", {"email": email})
+
+    assert response.json()["fields"] == {"email": "invalid"}
+
+
 def test_code_ignores_spacing_and_digit_script(anonymous_client):
     code = request_code(anonymous_client, EMAIL)
     typed = f"{code[:3]} {code[3:]}".translate(str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩"))
