@@ -18,7 +18,8 @@ env = environ.Env()
 SECRET_KEY = env.str("SECRET_KEY")
 if len(SECRET_KEY) < 32:
     raise ImproperlyConfigured("SECRET_KEY must be at least 32 characters long")
-SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
+# Bans and case histories are stored under hashes made with this key, so it must never change.
+EMAIL_HASH_KEY = env.str("EMAIL_HASH_KEY", default="") or SECRET_KEY
 
 PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
 REDIS_URL = env.str("REDIS_URL")

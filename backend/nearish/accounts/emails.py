@@ -20,12 +20,7 @@ def normalize_email(email: str) -> str:
         raise ValidationError("Enter a valid email address.", code="invalid") from error
 
 
-def hash_email(email: str, secret: str | None = None) -> str:
-    """Return the keyed hash of a normalized `email`; `secret` defaults to SECRET_KEY."""
-    return salted_hmac("nearish.email", email, secret, algorithm="sha256").hexdigest()
-
-
-def list_email_hashes(email: str) -> list[str]:
-    """Return the hash under each current or former key, so that a ban survives key rotation."""
-    secrets = [settings.SECRET_KEY, *settings.SECRET_KEY_FALLBACKS]
-    return [hash_email(email, secret) for secret in secrets]
+def hash_email(email: str) -> str:
+    """Return the keyed hash of a normalized `email`, which identifies it after deletion."""
+    digest = salted_hmac("nearish.email", email, settings.EMAIL_HASH_KEY, algorithm="sha256")
+    return digest.hexdigest()

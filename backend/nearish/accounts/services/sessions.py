@@ -8,7 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from nearish.accounts import signals
-from nearish.accounts.emails import hash_email, list_email_hashes
+from nearish.accounts.emails import hash_email
 from nearish.accounts.models import EmailRestriction, Session, User, UserStatus
 from nearish.accounts.services.codes import consume_code
 from nearish.accounts.tokens import TokenPair, authenticate_refresh_token, issue_tokens
@@ -113,7 +113,7 @@ def _start_session(user: User) -> TokenPair:
 
 
 def _refuse_restricted_email(email: str) -> None:
-    restriction = EmailRestriction.objects.filter(email_hash__in=list_email_hashes(email)).first()
+    restriction = EmailRestriction.objects.filter(email_hash=hash_email(email)).first()
     if restriction is not None:
         is_banned = restriction.status == UserStatus.BANNED
         raise ApiError(ErrorCode.ACCOUNT_BANNED if is_banned else ErrorCode.ACCOUNT_INELIGIBLE)
