@@ -70,6 +70,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "nearish.core.middleware.create_no_store_middleware",
     "nearish.core.middleware.create_console_middleware",
 ]
 

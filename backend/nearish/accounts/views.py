@@ -115,7 +115,7 @@ class ExportView(APIView):
     @extend_schema(operation_id="exportData", responses=OpenApiTypes.OBJECT)
     def get(self, request: AuthenticatedRequest) -> Response:
         EXPORT_LIMIT.enforce(request.user.id)
-        return Response(build_export(user=request.user), headers={"Cache-Control": "no-store"})
+        return Response(build_export(user=request.user))
 
 
 class BirthDateView(APIView):

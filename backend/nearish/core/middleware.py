@@ -20,3 +20,14 @@ def create_console_middleware(get_response: Handler) -> Handler:
         return get_response(request)
 
     return route_request
+
+
+def create_no_store_middleware(get_response: Handler) -> Handler:
+    """Default to `no-store`: a phone's HTTP cache would keep responses on disk after sign-out."""
+
+    def add_cache_header(request: HttpRequest) -> HttpResponseBase:
+        response = get_response(request)
+        response.setdefault("Cache-Control", "no-store")
+        return response
+
+    return add_cache_header

@@ -16,7 +16,7 @@ class HealthView(PublicView):
     @extend_schema(operation_id="getHealth", responses={204: None})
     def get(self, request: Request) -> Response:
         """Liveness probe, also the app's reachability URL."""
-        return Response(status=204, headers={"Cache-Control": "no-store"})
+        return Response(status=204)
 
 
 class ReadinessView(PublicView):
@@ -25,4 +25,4 @@ class ReadinessView(PublicView):
         """Readiness probe. It ignores Redis, because live shares must outlast a Redis outage."""
         connection.close_if_health_check_failed()
         connection.ensure_connection()
-        return Response(status=204, headers={"Cache-Control": "no-store"})
+        return Response(status=204)
