@@ -6,8 +6,8 @@ import pytest
 from django.urls import URLResolver, get_resolver, resolve
 from rest_framework.test import APIClient
 
+from nearish.accounts.export import build_export
 from nearish.accounts.models import UserStatus
-from nearish.accounts.selectors import build_export
 from nearish.accounts.services.lifecycle import restrict_email
 from nearish.accounts.tests.factories import (
     PASSWORD,

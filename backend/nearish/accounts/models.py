@@ -116,11 +116,19 @@ class EmailCode(models.Model):
 
 
 class EmailRestriction(models.Model):
-    """An address that cannot register again. It outlives the account."""
+    """An address that cannot register again. It outlives the account.
 
-    email_hash = models.CharField(primary_key=True, max_length=64)
+    A ban and a suspension for age are separate rows, so that reversing one keeps the other.
+    """
+
+    email_hash = models.CharField(max_length=64)
     # Banned or ineligible.
     status = models.CharField(max_length=10, choices=UserStatus)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["email_hash", "status"], name="restriction_status"),
+        ]
 
     def __str__(self) -> str:
         return self.email_hash

@@ -9,7 +9,7 @@ from rest_framework.views import APIView
 
 from nearish.accounts import serializers
 from nearish.accounts.authentication import AuthenticatedRequest
-from nearish.accounts.selectors import build_export
+from nearish.accounts.export import build_export
 from nearish.accounts.serializers import MeSerializer, TokenPairSerializer
 from nearish.accounts.services import codes, lifecycle, profiles, sessions
 from nearish.core.rate_limits import RateLimit, get_client_address

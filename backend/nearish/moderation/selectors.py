@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 
-from nearish.accounts.models import EmailRestriction, User, UserStatus
+from nearish.accounts.models import User
 from nearish.accounts.services.lifecycle import RETENTION_PERIOD
 from nearish.chat.models import Participant
 from nearish.core.pagination import decode_cursor, split_page
@@ -49,16 +49,6 @@ def select_unacknowledged_warnings(user: User) -> QuerySet[MemberWarning]:
 def select_audit_entries() -> QuerySet[AuditEntry]:
     entries = AuditEntry.objects.select_related("moderator", "member", "report")
     return entries.defer(*(f"report__{field}" for field in SNAPSHOT_FIELDS))
-
-
-def get_restriction(email_hash: str) -> UserStatus | None:
-    restriction = EmailRestriction.objects.filter(email_hash=email_hash).first()
-    return UserStatus(restriction.status) if restriction else None
-
-
-def get_current_account(email_hash: str) -> User | None:
-    """Return the account that holds the address now, which may be newer than the reported one."""
-    return User.objects.filter(email_hash=email_hash, is_staff=False, deleted_at=None).first()
 
 
 def _build_cursor_filter(cursor: str | None, time_field: str, id_field: str) -> Q:

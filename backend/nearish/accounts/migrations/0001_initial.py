@@ -24,13 +24,6 @@ class Migration(migrations.Migration):
             ],
         ),
         migrations.CreateModel(
-            name='EmailRestriction',
-            fields=[
-                ('email_hash', models.CharField(max_length=64, primary_key=True, serialize=False)),
-                ('status', models.CharField(choices=[('active', 'Active'), ('ineligible', 'Ineligible'), ('banned', 'Banned'), ('deleted', 'Deleted')], max_length=10)),
-            ],
-        ),
-        migrations.CreateModel(
             name='User',
             fields=[
                 ('password', models.CharField(max_length=128, verbose_name='password')),
@@ -58,6 +51,17 @@ class Migration(migrations.Migration):
             options={
                 'verbose_name': 'member',
                 'indexes': [models.Index(condition=models.Q(('deleted_at__isnull', False)), fields=['deleted_at'], name='user_deleted_at')],
+            },
+        ),
+        migrations.CreateModel(
+            name='EmailRestriction',
+            fields=[
+                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
+                ('email_hash', models.CharField(max_length=64)),
+                ('status', models.CharField(choices=[('active', 'Active'), ('ineligible', 'Ineligible'), ('banned', 'Banned'), ('deleted', 'Deleted')], max_length=10)),
+            ],
+            options={
+                'constraints': [models.UniqueConstraint(fields=('email_hash', 'status'), name='restriction_status')],
             },
         ),
         migrations.CreateModel(

@@ -5,11 +5,11 @@ from functools import partial
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
 from django.utils import timezone
 
 from nearish.accounts import signals
 from nearish.accounts.models import EmailRestriction, User, UserStatus
+from nearish.accounts.selectors import get_restriction, select_current_accounts
 from nearish.core.realtime import RevocationReason, revoke_sockets
 from nearish.uploads.files import publish_photos, withdraw_photos
 from nearish.uploads.services import discard_uploads
@@ -26,26 +26,23 @@ _REVOCATION_REASONS = {
 
 @transaction.atomic
 def restrict_email(*, email_hash: str, status: UserStatus) -> None:
-    """Ban or suspend an address and its current account, if any. A ban outranks a suspension."""
-    restriction, _ = EmailRestriction.objects.select_for_update().get_or_create(
-        email_hash=email_hash, defaults={"status": status}
-    )
-    if status == UserStatus.BANNED:
-        restriction.status = status
-        restriction.save()
-    for user in _lock_current_accounts(email_hash):
-        _deactivate_user(user, UserStatus(restriction.status))
+    """Ban or suspend an address and its current account, if any; idempotent."""
+    user = _lock_current_account(email_hash)
+    EmailRestriction.objects.get_or_create(email_hash=email_hash, status=status)
+    if user is not None:
+        _apply_restrictions(user)
 
 
 @transaction.atomic
-def lift_restriction(*, email_hash: str) -> None:
-    EmailRestriction.objects.filter(email_hash=email_hash).delete()
-    for user in _lock_current_accounts(email_hash).exclude(status=UserStatus.ACTIVE):
-        user.status = UserStatus.ACTIVE
-        user.hidden = True
-        user.save(update_fields=["status", "hidden"])
-        signals.account_reactivated.send(User, user=user)
-        publish_photos(user.photo_ids)
+def lift_restriction(*, email_hash: str, status: UserStatus = UserStatus.BANNED) -> bool:
+    """Remove the restriction with `status`, and return whether it existed."""
+    user = _lock_current_account(email_hash)
+    deleted_count, _ = EmailRestriction.objects.filter(
+        email_hash=email_hash, status=status
+    ).delete()
+    if user is not None and deleted_count:
+        _apply_restrictions(user)
+    return bool(deleted_count)
 
 
 @transaction.atomic
@@ -69,9 +66,24 @@ def purge_account(*, user_id: UUID) -> None:
         user.delete()
 
 
-def _lock_current_accounts(email_hash: str) -> QuerySet[User]:
-    accounts = User.objects.filter(email_hash=email_hash, is_staff=False, deleted_at=None)
-    return accounts.select_for_update(no_key=True)
+def _lock_current_account(email_hash: str) -> User | None:
+    return select_current_accounts(email_hash).select_for_update(no_key=True).first()
+
+
+def _apply_restrictions(user: User) -> None:
+    """Set the status of the locked `user` from the restrictions on its address."""
+    if status := get_restriction(user.email_hash):
+        _deactivate_user(user, status)
+    else:
+        _reactivate_user(user)
+
+
+def _reactivate_user(user: User) -> None:
+    user.status = UserStatus.ACTIVE
+    user.hidden = True
+    user.save(update_fields=["status", "hidden"])
+    signals.account_reactivated.send(User, user=user)
+    publish_photos(user.photo_ids)
 
 
 def _deactivate_user(user: User, status: UserStatus) -> None:

@@ -9,7 +9,8 @@ from django.utils import timezone
 
 from nearish.accounts import signals
 from nearish.accounts.emails import hash_email
-from nearish.accounts.models import EmailRestriction, Session, User, UserStatus
+from nearish.accounts.models import Session, User, UserStatus
+from nearish.accounts.selectors import get_restriction
 from nearish.accounts.services.codes import consume_code
 from nearish.accounts.tokens import TokenPair, authenticate_refresh_token, issue_tokens
 from nearish.core.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
@@ -113,7 +114,6 @@ def _start_session(user: User) -> TokenPair:
 
 
 def _refuse_restricted_email(email: str) -> None:
-    restriction = EmailRestriction.objects.filter(email_hash=hash_email(email)).first()
-    if restriction is not None:
-        is_banned = restriction.status == UserStatus.BANNED
+    if restriction := get_restriction(hash_email(email)):
+        is_banned = restriction == UserStatus.BANNED
         raise ApiError(ErrorCode.ACCOUNT_BANNED if is_banned else ErrorCode.ACCOUNT_INELIGIBLE)

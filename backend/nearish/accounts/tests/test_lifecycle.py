@@ -87,7 +87,7 @@ def test_suspension_does_not_weaken_a_ban(client, user):
 def test_reversal_restores_the_account_hidden_and_signed_out(anonymous_client, client, user):
     ban(user)
 
-    lift_restriction(email_hash=user.email_hash)
+    lift_restriction(email_hash=user.email_hash, status=UserStatus.BANNED)
 
     user.refresh_from_db()
     assert (user.status, user.hidden) == (UserStatus.ACTIVE, True)

@@ -3,7 +3,8 @@ from typing import Any
 from django import forms
 from django.contrib.postgres.forms import SimpleArrayField
 
-from nearish.accounts.models import User
+from nearish.accounts.models import User, UserStatus
+from nearish.accounts.selectors import get_restriction
 from nearish.moderation.console.base import DecisionForm
 from nearish.moderation.models import AuditAction, ReportCategory
 from nearish.moderation.services import decisions
@@ -29,6 +30,11 @@ _WARNINGS = {
         "Your profile must show the real you. Use your own name and photos, "
         "or your account may be banned."
     ),
+}
+_REINSTATEMENT_OUTCOMES = {
+    None: "The member can use Nearish again.",
+    UserStatus.INELIGIBLE: "The ban is reversed. The member is still suspended for age.",
+    UserStatus.BANNED: "The suspension is reversed. The member is still banned.",
 }
 
 
@@ -88,24 +94,28 @@ class DecideCaseForm(DecisionForm):
         return f"{self.subject} is closed: {self.cleaned_data['action'].label.lower()}."
 
 
-class ReinstateReportedMemberForm(DecisionForm):
+class ReinstateForm(DecisionForm):
     prefix = "reinstate"
+    # The restriction that the page showed, so that a repeated submission lifts no other.
+    status = forms.TypedChoiceField(choices=UserStatus.choices, coerce=UserStatus)
     note = build_note_field()
 
+    def describe_outcome(self, email_hash: str) -> str:
+        return _REINSTATEMENT_OUTCOMES[get_restriction(email_hash)]
+
+
+class ReinstateReportedMemberForm(ReinstateForm):
     def apply(self, moderator: User) -> str:
         decisions.reinstate_reported_member(
             moderator=moderator, report=self.subject, **self.cleaned_data
         )
-        return "The member can use Nearish again."
+        return self.describe_outcome(self.subject.reported_email_hash)
 
 
-class ReinstateMemberForm(DecisionForm):
-    prefix = "reinstate"
-    note = build_note_field()
-
+class ReinstateMemberForm(ReinstateForm):
     def apply(self, moderator: User) -> str:
         decisions.reinstate_member(moderator=moderator, member=self.subject, **self.cleaned_data)
-        return "The member can use Nearish again."
+        return self.describe_outcome(self.subject.email_hash)
 
 
 class RemovePhotoForm(DecisionForm):

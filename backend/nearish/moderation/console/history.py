@@ -2,8 +2,9 @@ from typing import Any
 
 from django.db.models import Q
 
+from nearish.accounts.selectors import get_restriction
 from nearish.moderation.models import Report
-from nearish.moderation.selectors import SNAPSHOT_FIELDS, get_restriction, select_audit_entries
+from nearish.moderation.selectors import SNAPSHOT_FIELDS, select_audit_entries
 
 MAX_HISTORY_LENGTH = 50
 

@@ -6,11 +6,11 @@ from django.db import transaction
 from django.utils import timezone
 
 from nearish.accounts.models import User, UserStatus
+from nearish.accounts.selectors import list_restrictions, select_current_accounts
 from nearish.accounts.services.lifecycle import lift_restriction, restrict_email
 from nearish.accounts.services.profiles import set_photos
 from nearish.moderation.events import emit_account_update
 from nearish.moderation.models import QUEUE_ORDER, AuditAction, Report, ReportState, WarningKind
-from nearish.moderation.selectors import get_current_account, get_restriction
 from nearish.moderation.services.audit import (
     DecisionError,
     record_case_decision,
@@ -22,7 +22,7 @@ PHOTO_REMOVED_MESSAGE = (
     "We removed one of your profile photos because it broke the community rules."
 )
 
-_RESTRICTIONS = {AuditAction.BAN: UserStatus.BANNED, AuditAction.SUSPEND: UserStatus.INELIGIBLE}
+_RESTRICTIONS = {AuditAction.SUSPEND: UserStatus.INELIGIBLE, AuditAction.BAN: UserStatus.BANNED}
 
 
 @transaction.atomic
@@ -73,8 +73,9 @@ def decide_case(
 
     if action in _RESTRICTIONS:
         restrict_email(email_hash=report.reported_email_hash, status=_RESTRICTIONS[action])
-    elif action == AuditAction.WARN and (member := get_current_account(report.reported_email_hash)):
-        warn_member(member=member, kind=WarningKind.CONDUCT, message=member_message)
+    elif action == AuditAction.WARN:
+        for member in select_current_accounts(report.reported_email_hash):
+            warn_member(member=member, kind=WarningKind.CONDUCT, message=member_message)
 
 
 def list_case_actions(report: Report) -> list[AuditAction]:
@@ -82,28 +83,27 @@ def list_case_actions(report: Report) -> list[AuditAction]:
     actions = [AuditAction.DISMISS, AuditAction.RESOLVE]
     if not report.reported_email_hash:
         return actions
-    restriction = get_restriction(report.reported_email_hash)
-    if restriction is None and get_current_account(report.reported_email_hash):
+    restrictions = list_restrictions(report.reported_email_hash)
+    if not restrictions and select_current_accounts(report.reported_email_hash).exists():
         actions.append(AuditAction.WARN)
-    if restriction is None:
-        actions.append(AuditAction.SUSPEND)
-    if restriction != UserStatus.BANNED:
-        actions.append(AuditAction.BAN)
+    actions += [action for action, status in _RESTRICTIONS.items() if status not in restrictions]
     return actions
 
 
 @transaction.atomic
-def reinstate_reported_member(*, moderator: User, report: Report, note: str) -> None:
+def reinstate_reported_member(
+    *, moderator: User, report: Report, status: UserStatus, note: str
+) -> None:
     """Reverse a ban or suspension through a case, which works after the account is purged."""
-    _lift_restriction(report.reported_email_hash)
+    _lift_restriction(report.reported_email_hash, status)
     record_case_decision(
         moderator=moderator, report=report, action=AuditAction.REINSTATE, note=note
     )
 
 
 @transaction.atomic
-def reinstate_member(*, moderator: User, member: User, note: str) -> None:
-    _lift_restriction(member.email_hash)
+def reinstate_member(*, moderator: User, member: User, status: UserStatus, note: str) -> None:
+    _lift_restriction(member.email_hash, status)
     record_member_decision(
         moderator=moderator, member=member, action=AuditAction.REINSTATE, note=note
     )
@@ -131,9 +131,8 @@ def _lock_open_case(report: Report) -> None:
         raise DecisionError("This case is already closed.")
 
 
-def _lift_restriction(email_hash: str) -> None:
-    if get_restriction(email_hash) is None:
-        raise DecisionError("This member is not banned or suspended.")
-    lift_restriction(email_hash=email_hash)
-    if member := get_current_account(email_hash):
+def _lift_restriction(email_hash: str, status: UserStatus) -> None:
+    if not lift_restriction(email_hash=email_hash, status=status):
+        raise DecisionError("That decision has already been reversed.")
+    for member in select_current_accounts(email_hash):
         emit_account_update(member.id)

@@ -17,6 +17,10 @@ def report(user):
     return file_report(user)
 
 
+def reverse_restriction(console, subject, status):
+    return submit_form(console, subject, "reinstate", status=status, note="Appeal upheld.")
+
+
 def list_audited_actions():
     return list(AuditEntry.objects.order_by("id").values_list("action", flat=True))
 
@@ -111,22 +115,45 @@ def test_purged_member_can_be_banned_and_reinstated(console, anonymous_client, u
     decide(console, report, "ban")
     assert get_error(register(anonymous_client, email)) == (403, "account_banned")
 
-    submit_form(console, report, "reinstate", note="Appeal upheld.")
+    reverse_restriction(console, report, "banned")
     assert register(anonymous_client, email).status_code == 201
 
 
-@pytest.mark.parametrize("action", ["ban", "suspend"])
+@pytest.mark.parametrize(("action", "status"), [("ban", "banned"), ("suspend", "ineligible")])
 def test_reversal_restores_access_and_conversations(
-    console, anonymous_client, create_client, user, report, action
+    console, anonymous_client, create_client, user, report, action, status
 ):
     create_message(report.reporter, user)
     decide(console, report, action)
 
-    submit_form(console, user, "reinstate", note="Appeal upheld.")
+    reverse_restriction(console, user, status)
 
     assert sign_in(anonymous_client, user.email).status_code == 200
     assert len(create_client(report.reporter).get("/conversations").json()["results"]) == 1
     assert list_audited_actions() == ["take", action, "reinstate"]
+
+
+@pytest.mark.parametrize("actions", [("suspend", "ban"), ("ban", "suspend")])
+def test_reversing_a_ban_keeps_a_suspension_for_age(console, create_client, user, actions):
+    for action in actions:
+        decide(console, file_report(user), action)
+
+    page = reverse_restriction(console, user, "banned")
+
+    assert create_client(user).get("/me").json()["status"] == "ineligible"
+    assert "still suspended for age" in page.text
+
+
+def test_repeated_reversal_of_a_ban_lifts_nothing_else(console, user):
+    for action in ("suspend", "ban"):
+        decide(console, file_report(user), action)
+    reverse_restriction(console, user, "banned")
+
+    page = reverse_restriction(console, user, "banned")
+
+    user.refresh_from_db()
+    assert "already been reversed" in page.text
+    assert user.status == "ineligible"
 
 
 def test_warning_stays_until_acknowledged(console, client, report):
