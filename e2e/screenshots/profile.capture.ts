@@ -1,4 +1,4 @@
-import { captureScreen, test } from '../support';
+import { captureScreen, getPortraitPath, test } from '../support';
 import { getButton, getField, pressButton } from '../support/signUp';
 
 test('preview and edit', async ({ createMember, openPhone }) => {
@@ -16,6 +16,17 @@ test('preview and edit', async ({ createMember, openPhone }) => {
   await pressButton(page, 'Move photo 2');
   await captureScreen(page, 'edit-move-photo');
   await pressButton(page, 'Make main photo');
+
+  for (const photoNumber of [3, 2, 1]) {
+    await pressButton(page, `Remove photo ${photoNumber}`);
+  }
+  await phone.pickImages(getButton(page, 'Add photo'), [
+    getPortraitPath('Ana'),
+  ]);
+  await page.getByText('Main photo').waitFor();
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'edit-badge-warning');
+  await pressButton(page, 'Keep editing');
 
   await pressButton(page, 'Back');
   await getButton(page, 'Keep editing').waitFor();

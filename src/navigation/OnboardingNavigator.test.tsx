@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { useContext } from 'react';
 import { Text } from 'react-native';
 
@@ -7,6 +7,7 @@ import { buildLocalImage, createFakeDevice } from '../../dev/gateways';
 import {
   buildMe,
   closeRuntime,
+  getAccount,
   launchRuntime,
   launchSignedIn,
   server,
@@ -308,6 +309,20 @@ describe('after a restart', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya');
   });
 
+  test('sends the saved photo, not its deleted file, when saving again', async () => {
+    const setup = await openInterestsStep();
+    await pressButton('Continue');
+    await screen.findByText('See who’s nearby');
+    await restartApp(setup);
+
+    await pressButton('Back');
+    await pressButton('Continue');
+
+    expect(JSON.parse(server.history.put[1].data).photoIds).toEqual([
+      'photo-1',
+    ]);
+  });
+
   test('resumes at the location step once the profile is saved', async () => {
     const setup = await openInterestsStep();
     await pressButton('Continue');
@@ -321,6 +336,14 @@ describe('after a restart', () => {
 
 test('skips setup for a member with a profile', async () => {
   await renderSetup({});
+
+  expect(screen.getByText('Map')).toBeOnTheScreen();
+});
+
+test('ends setup when the profile was finished on another device', async () => {
+  const { runtime } = await openPhotosStep();
+
+  await act(async () => getAccount(runtime).setMe(buildMe()));
 
   expect(screen.getByText('Map')).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ const TEXTS = {
   register: {
     title: 'What’s your email?',
     subtitle:
-      'We’ll send a code to check it’s you. Other members never see it.',
+      'We’ll send a code to check it’s you. Other members never see your email.',
   },
   resetPassword: {
     title: 'Reset your password',

@@ -1,20 +1,21 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useSessionState } from '../../context/RuntimeContext';
 import { SignOutNotice } from '../../features/auth/components/SignOutNotice';
 import { WelcomeIllustration } from '../../features/auth/components/WelcomeIllustration';
+import { useIsShortScreen } from '../../features/auth/hooks/useIsShortScreen';
 import { EmergencyCallLink } from '../../features/safety/components/EmergencyCallLink';
 import type { AuthScreenProps } from '../../navigation/AuthNavigator';
 import { createThemedStyles, spacing } from '../../theme';
 
-const SHORT_SCREEN_HEIGHT = 700;
-
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShort = useIsShortScreen();
+  const { signOutReason } = useSessionState();
   const titleVariant = isShort ? 'headline' : 'display';
   const buttonSize = isShort ? 'md' : 'lg';
   return (
@@ -32,16 +33,19 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
               right around you
             </Text>
           </Text>
-          <Text
-            variant={isShort ? 'footnote' : 'body'}
-            color="textSecondary"
-            align="center"
-          >
-            {'See who’s within 300 m and say hello.\n'}
-            Your exact spot stays private. 18+ only.
-          </Text>
+          {signOutReason === null || signOutReason === 'requested' ? (
+            <Text
+              variant={isShort ? 'footnote' : 'body'}
+              color="textSecondary"
+              align="center"
+            >
+              {'See who’s within 300\u00a0m and say hello.\n'}
+              Your exact spot stays private. 18+ only.
+            </Text>
+          ) : (
+            <SignOutNotice reason={signOutReason} />
+          )}
         </View>
-        <SignOutNotice />
         <View style={styles.actions}>
           <Button
             label="Create account"

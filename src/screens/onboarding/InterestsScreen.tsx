@@ -1,10 +1,12 @@
 import { useFormContext, useFormState } from 'react-hook-form';
 
+import { useAccount } from '../../context/AccountContext';
 import { InterestsField } from '../../features/profile/components/InterestsField';
 import { SetupScreen } from '../../features/profile/components/SetupScreen';
 import { useSaveProfile } from '../../features/profile/hooks/useSaveProfile';
 import { MAX_INTEREST_COUNT } from '../../features/profile/lib/profileRules';
 import type { ProfileValues } from '../../features/profile/lib/profileValues';
+import { updateSetupDraft } from '../../features/profile/lib/setupDraft';
 import type { OnboardingScreenProps } from '../../navigation/OnboardingNavigator';
 
 const EARLIER_FIELDS = [
@@ -15,6 +17,7 @@ const EARLIER_FIELDS = [
 
 /** The last question, so it saves the whole profile. */
 export function InterestsScreen({ navigation }: OnboardingScreenProps) {
+  const account = useAccount();
   const form = useFormContext<ProfileValues>();
   const { errors } = useFormState({ control: form.control });
   const { mutate, isPending } = useSaveProfile(form);
@@ -29,14 +32,13 @@ export function InterestsScreen({ navigation }: OnboardingScreenProps) {
     }
   }
 
-  const submit = form.handleSubmit(
-    values =>
-      mutate(values, {
-        onSuccess: () => navigation.navigate('Location'),
-        onError: showInvalidStep,
-      }),
-    showInvalidStep,
-  );
+  const submit = form.handleSubmit(values => {
+    updateSetupDraft(account, { isSubmitted: true });
+    mutate(values, {
+      onSuccess: () => navigation.navigate('Location'),
+      onError: showInvalidStep,
+    });
+  }, showInvalidStep);
 
   return (
     <SetupScreen

@@ -8,9 +8,10 @@ import portrait5 from '../../assets/portrait-5.png';
 import portrait6 from '../../assets/portrait-6.png';
 import { MapIllustration } from '../../components/MapIllustration';
 import { PhotoPin, RadiusLabel } from '../../components/MapMarkers';
-import { useAccount } from '../../context/AccountContext';
+import { useAccount, useMe } from '../../context/AccountContext';
 import { usePermissionStatus } from '../../context/RuntimeContext';
 import { Fact } from '../../features/auth/components/Fact';
+import { useIsShortScreen } from '../../features/auth/hooks/useIsShortScreen';
 import { SetupScreen } from '../../features/profile/components/SetupScreen';
 import { finishSetup } from '../../features/profile/lib/setupDraft';
 import { runDetached } from '../../lib/logError';
@@ -24,11 +25,11 @@ const PINS = [
 ];
 
 export function LocationScreen() {
-  const styles = useStyles();
   const account = useAccount();
+  // A member who returns to replace a removed photo may already be visible.
+  const { hidden } = useMe();
   const willPrompt = usePermissionStatus('location') === 'requestable';
-  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
-  const circleRadius = mapHeight / 2 - spacing.xl;
+  const isShort = useIsShortScreen();
 
   /** Any answer leads to the map, which explains a missing permission. */
   function requestLocation(): void {
@@ -44,42 +45,53 @@ export function LocationScreen() {
     <SetupScreen
       step="Location"
       title="See who’s nearby"
-      subtitle="Nearish needs your precise location to find people within 300 m of you."
+      subtitle="Nearish needs your precise location to find people within 300&nbsp;m of you."
       actionHint={
         willPrompt ? 'Your phone will ask for permission next.' : undefined
       }
       action={{ label: 'Continue', onPress: requestLocation }}
     >
-      <MapIllustration
-        radiusPoints={circleRadius}
-        insets={{ top: spacing.sm, bottom: 0 }}
-        markers={[
-          { id: 'radius', x: 0, y: -1, element: <RadiusLabel /> },
-          ...PINS.map(({ source, x, y }, index) => ({
-            id: `pin-${index}`,
-            x,
-            y,
-            element: <PhotoPin source={source} size={circleRadius * 0.46} />,
-          })),
-        ]}
-        style={[styles.map, { height: mapHeight }]}
-      />
+      {!isShort && <NearbyIllustration />}
       <Fact
         icon={Lock}
         title="Your exact spot stays private"
-        message="Others only learn you’re within 300 m."
+        message="Others only learn you’re within 300&nbsp;m."
       />
-      <Fact
-        icon={EyeOff}
-        title="You start hidden"
-        message="No one sees you until you go visible."
-      />
+      {hidden && (
+        <Fact
+          icon={EyeOff}
+          title="You start hidden"
+          message="No one sees you until you go visible."
+        />
+      )}
       <Fact
         icon={Smartphone}
         title="Used only while the app is open"
         message="Or during a live share that you start."
       />
     </SetupScreen>
+  );
+}
+
+function NearbyIllustration() {
+  const styles = useStyles();
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
+  const circleRadius = mapHeight / 2 - spacing.xl;
+  return (
+    <MapIllustration
+      radiusPoints={circleRadius}
+      insets={{ top: spacing.sm, bottom: 0 }}
+      markers={[
+        { id: 'radius', x: 0, y: -1, element: <RadiusLabel /> },
+        ...PINS.map(({ source, x, y }, index) => ({
+          id: `pin-${index}`,
+          x,
+          y,
+          element: <PhotoPin source={source} size={circleRadius * 0.46} />,
+        })),
+      ]}
+      style={[styles.map, { height: mapHeight }]}
+    />
   );
 }
 

@@ -28,7 +28,7 @@ export function NameScreen({ navigation }: OnboardingScreenProps) {
     <SetupScreen
       step="Name"
       title="What’s your name?"
-      subtitle="A first name or nickname is enough."
+      subtitle="A first name or nickname is enough. You can change it later."
       action={{ label: 'Continue', onPress: submit }}
     >
       <NameField autoFocus enterKeyHint="next" onSubmitEditing={submit} />
@@ -37,10 +37,10 @@ export function NameScreen({ navigation }: OnboardingScreenProps) {
           icon={Eye}
           title={
             name !== '' && age !== null
-              ? `You’ll appear as ${formatNameAndAge(name, age)}`
-              : 'Shown beside your photo'
+              ? formatNameAndAge(name, age)
+              : 'Your name and age'
           }
-          message="You can change your name later."
+          message="This is how others will see you."
         />
       </Card>
     </SetupScreen>

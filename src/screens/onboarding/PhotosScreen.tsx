@@ -17,6 +17,7 @@ import {
   type ProfileValues,
 } from '../../features/profile/lib/profileValues';
 import { isProfileUnpublished } from '../../features/profile/lib/setupDraft';
+import { EmergencyCallLink } from '../../features/safety/components/EmergencyCallLink';
 import { createUploadQueue } from '../../features/uploads/lib/uploadQueue';
 import type { OnboardingScreenProps } from '../../navigation/OnboardingNavigator';
 import { spacing } from '../../theme';
@@ -52,13 +53,16 @@ export function PhotosScreen({ navigation }: OnboardingScreenProps) {
       action={{ label: 'Continue', onPress: submit }}
     >
       {isProfileUnpublished(me) && (
-        <Banner
-          icon={ImageOff}
-          title="Our team removed your photo"
-          message="It broke the community rules. Add a new one to get back on the map."
-        />
+        <>
+          <Banner
+            icon={ImageOff}
+            title="Our team removed your photo"
+            message="It broke the community rules. Add a new one to get back on the map."
+          />
+          <EmergencyCallLink />
+        </>
       )}
-      <PhotosField />
+      <PhotosField showsAllSlots />
       <View style={styles.footnotes}>
         <Footnote icon={ImageIcon} text="JPEG or PNG, up to 10 MB each" />
         <Footnote icon={Eye} text="Anyone who opens your profile sees them" />

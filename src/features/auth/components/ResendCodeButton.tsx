@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { requestCode } from '../../../api/auth';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
 import { useToasts } from '../../../components/ToastProvider';
 import { useRuntime } from '../../../context/RuntimeContext';
 import { SECOND_MS } from '../../../lib/time';
@@ -39,16 +40,18 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
     }
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="footnote" color="textSecondary" align="center">
+        {`No email? Check your spam folder, or ask for a new code in ${remainingSeconds}\u00a0s.`}
+      </Text>
+    );
+  }
   return (
     <Button
-      label={
-        remainingSeconds > 0
-          ? `Send a new code in ${remainingSeconds} s`
-          : 'Send a new code'
-      }
+      label="Send a new code"
       variant="plain"
       size="sm"
-      disabled={remainingSeconds > 0}
       isLoading={isSending}
       onPress={resendCode}
     />

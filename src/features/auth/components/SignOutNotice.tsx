@@ -3,13 +3,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 
 import { Banner } from '../../../components/Banner';
-import { useRuntime, useSessionState } from '../../../context/RuntimeContext';
+import { useRuntime } from '../../../context/RuntimeContext';
+import type { SignOutReason } from '../../../session/Session';
 
-/** Says why the member is signed out, unless they chose it. */
-export function SignOutNotice() {
-  const { signOutReason } = useSessionState();
+interface SignOutNoticeProps {
+  reason: Exclude<SignOutReason, 'requested'>;
+}
+
+/** Says why the member is signed out. */
+export function SignOutNotice({ reason }: SignOutNoticeProps) {
   const { supportEmail } = useRuntime().config;
-  switch (signOutReason) {
+  switch (reason) {
     case 'banned':
       return (
         <Banner
@@ -36,7 +40,5 @@ export function SignOutNotice() {
           message="No one can see your profile now. It’s erased for good within 30 days."
         />
       );
-    default:
-      return null;
   }
 }

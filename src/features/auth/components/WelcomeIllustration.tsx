@@ -15,7 +15,7 @@ import { createThemedStyles, radius, spacing, useTheme } from '../../../theme';
 
 const BRAND_HEIGHT = 64;
 const MIN_CIRCLE_RADIUS = 56;
-const MIN_RADIUS_FOR_BUBBLE = 120;
+const MIN_RADIUS_FOR_BUBBLE = 142;
 
 /** Offsets and sizes are in circle radii. */
 const PINS = [

@@ -1,6 +1,8 @@
 import { useForm } from 'react-hook-form';
 
+import { hasErrorCode } from '../../../api/ApiError';
 import { createSession } from '../../../api/auth';
+import { getErrorMessage } from '../../../api/errorMessages';
 import { applyServerError } from '../../../api/formErrors';
 import { useRuntime } from '../../../context/RuntimeContext';
 
@@ -15,7 +17,11 @@ export function useSignInForm() {
       const credentials = { email: email.trim(), password };
       await session.signIn(await createSession(publicHttp, credentials));
     } catch (error) {
-      applyServerError(error, form.setError, ['email', 'password']);
+      if (hasErrorCode(error, 'invalid_credentials')) {
+        form.setError('password', { message: getErrorMessage(error) });
+      } else {
+        applyServerError(error, form.setError, ['email', 'password']);
+      }
     }
   });
 

@@ -2,6 +2,7 @@ import { useMemo, useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { FieldError } from '../../../components/FieldError';
+import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useGateways } from '../../../context/RuntimeContext';
 import { extractDigits } from '../../../lib/digits';
@@ -61,11 +62,21 @@ export function BirthDateFields({
             key={part}
             style={part === 'year' ? styles.wide : styles.narrow}
           >
+            <Text
+              aria-hidden
+              variant="footnote"
+              weight="bold"
+              maxFontSizeMultiplier={1.4}
+              style={styles.label}
+            >
+              {PART_PROPS[part].label}
+            </Text>
             <TextField
               ref={input => {
                 inputsRef.current[index] = input;
               }}
               {...PART_PROPS[part]}
+              isLabelHidden
               value={value[part]}
               onChangeText={text => handleChangeText(index, text)}
               onKeyPress={event => handleKeyPress(index, event.nativeEvent.key)}
@@ -87,6 +98,7 @@ export function BirthDateFields({
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  label: { marginBottom: spacing.sm, paddingHorizontal: spacing.xs },
   narrow: { flex: 2 },
   wide: { flex: 3 },
   input: {

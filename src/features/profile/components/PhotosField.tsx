@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
+import ImageIcon from 'lucide-react-native/icons/image';
 import { View } from 'react-native';
 
 import { FieldError } from '../../../components/FieldError';
@@ -20,9 +21,18 @@ import { usePhotosField } from '../hooks/usePhotosField';
 import { MAX_PHOTO_COUNT } from '../lib/profileRules';
 import { isLocalImage } from '../lib/profileValues';
 
-export function PhotosField() {
+interface PhotosFieldProps {
+  /** Draws every free position, instead of only the next one. */
+  showsAllSlots?: boolean;
+}
+
+export function PhotosField({ showsAllSlots = false }: PhotosFieldProps) {
   const styles = useStyles();
   const { photos, error, addPhotos, removePhoto, movePhoto } = usePhotosField();
+
+  const spareSlotCount = showsAllSlots
+    ? MAX_PHOTO_COUNT - photos.length - 1
+    : 0;
 
   const tiles = photos.map((photo, index) => {
     const label = `photo ${index + 1}`;
@@ -68,6 +78,16 @@ export function PhotosField() {
             />
           </View>
         )}
+        {Array.from({ length: spareSlotCount }, (_, index) => (
+          <View key={index} aria-hidden style={styles.cell}>
+            <Touchable
+              onPress={addPhotos}
+              style={[styles.tile, styles.spareSlot]}
+            >
+              <Icon icon={ImageIcon} size="lg" color="textSecondary" />
+            </Touchable>
+          </View>
+        ))}
       </View>
     </View>
   );
@@ -97,6 +117,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
   tile: { aspectRatio: 4 / 5 },
+  spareSlot: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
   moveButton: {
     alignSelf: 'flex-start',
     justifyContent: 'flex-end',

@@ -107,6 +107,7 @@ function PhotoCard({
             displayName.length > LONG_NAME_LENGTH ? 'headline' : 'display'
           }
           color="onFill"
+          align="left"
         >
           {age === null ? displayName : formatNameAndAge(displayName, age)}
         </Text>

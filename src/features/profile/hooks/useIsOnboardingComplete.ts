@@ -3,10 +3,13 @@ import { useStore } from 'zustand';
 import { useAccount, useMe } from '../../../context/AccountContext';
 import { storedSetupDraft } from '../lib/setupDraft';
 
-/** The draft outlasts the saved profile, until the location step is done. */
+/**
+ * A submitted draft keeps setup open until its location step is done. Any other
+ * draft gives way to a profile that was finished on another device.
+ */
 export function useIsOnboardingComplete(): boolean {
   const { status, hasProfile } = useMe();
   const { store } = useAccount().storage.open(storedSetupDraft);
-  const hasDraft = useStore(store, draft => draft !== null);
-  return status === 'active' && hasProfile && !hasDraft;
+  const isFinishing = useStore(store, draft => draft?.isSubmitted === true);
+  return status === 'active' && hasProfile && !isFinishing;
 }

@@ -28,6 +28,7 @@ test('pads a one-digit day and month', () => {
 });
 
 test.each([
+  ['--', 'Enter your date of birth.'],
   ['1998-03-', 'Enter a day from 1 to 31.'],
   ['1998-13-04', 'Enter a month from 1 to 12.'],
   ['98-03-04', 'Enter all 4 digits of the year.'],

@@ -40,6 +40,9 @@ export function isPartComplete(part: DatePart, digits: string): boolean {
 
 export function parseBirthDate(parts: DateParts, today: Date): BirthDateResult {
   const { day, month, year } = parts;
+  if (day + month + year === '') {
+    return createFailure('Enter your date of birth.');
+  }
   if (Number(day) < 1 || Number(day) > 31) {
     return createFailure('Enter a day from 1 to 31.');
   }

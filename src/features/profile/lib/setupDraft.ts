@@ -18,6 +18,8 @@ export type SetupStep = (typeof SETUP_STEPS)[number];
 export interface SetupDraft {
   step: SetupStep;
   values: ProfileValues;
+  /** Whether this device has sent `values` to the server. */
+  isSubmitted: boolean;
 }
 
 /** Null before setup starts and after its last step. */
@@ -38,6 +40,7 @@ export function getSetupDraft(account: Account): SetupDraft {
     account.storage.open(storedSetupDraft).get() ?? {
       step: getFirstUnansweredStep(me),
       values: getProfileValues(me),
+      isSubmitted: false,
     }
   );
 }
