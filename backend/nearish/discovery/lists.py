@@ -10,28 +10,27 @@ queryset is built once, at import.
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
-from functools import reduce
-from operator import or_
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
-from django.db.models.lookups import LessThan
+from django.db.models import Count, F, Q, QuerySet, Window
+from django.db.models.lookups import LessThanOrEqual
 
 from nearish.accounts.models import User
 from nearish.cities.table import load_cities
 from nearish.core.errors import ApiError, ErrorCode
 from nearish.core.pagination import split_page
+from nearish.discovery.authentication import Viewer
 from nearish.discovery.filters import MemberFilters
 from nearish.discovery.grid import list_cells_within
 from nearish.discovery.models import Presence, get_presence_cutoff
-from nearish.discovery.viewers import Viewer
 from nearish.discovery.visibility import DISCOVERABLE, select_discoverable_presences
 
 NEARBY_RADIUS_METERS = 300
 PAGE_SIZE = 50
-# With fewer in range, reading them all is cheaper than a paged query and a count.
+# With fewer in range, reading them all is cheaper than the two queries of `_list_crowd`.
 CROWD_SIZE = 100
+_ID_COUNT = 2**128
 
 MemberRow = tuple[UUID, str, date, str, str]
 _MEMBER_FIELDS = ("id", "display_name", "birth_date", "thumbnail_key", "verification_status")
@@ -40,7 +39,9 @@ _PRESENCE_ROWS = select_discoverable_presences().values_list(
     *(f"user__{name}" for name in _MEMBER_FIELDS)
 )
 # These ids rest on the copied flag, so their rows are read with DISCOVERABLE checked again.
-_PRESENCE_IDS = Presence.objects.filter(is_discoverable=True).values("pk")
+_FLAGGED_PRESENCES = Presence.objects.filter(is_discoverable=True)
+_PRESENCE_IDS = _FLAGGED_PRESENCES.order_by("pk").values("pk")
+_PRESENCE_IDS_WITH_COUNT = _FLAGGED_PRESENCES.values_list("pk", Window(Count("*")))
 _USER_ROWS: QuerySet[User, Any] = User.objects.filter(DISCOVERABLE).values_list(*_MEMBER_FIELDS)
 
 
@@ -51,6 +52,10 @@ class ListQuery:
     filters: MemberFilters
     # The last id of the previous page.
     after_id: UUID | None
+
+    @property
+    def start_id(self) -> UUID:
+        return self.after_id or self.viewer.id
 
 
 class Page(NamedTuple):
@@ -69,26 +74,35 @@ def list_nearby_members(query: ListQuery) -> tuple[Page, int]:
         rows = list(_PRESENCE_ROWS.filter(condition)[:CROWD_SIZE])
         if len(rows) < CROWD_SIZE:
             listed_rows = [row for row in rows if row[0] not in viewer.excluded_ids]
-            return _build_page(viewer, listed_rows), len(listed_rows)
-
-    # A crowd is sorted and counted in the Presence index; only one page is joined to User.
-    listed_ids = _select_listed_ids(viewer, condition)
-    remaining_ids = listed_ids.filter(reduce(or_, _list_remaining_ranges(query)))
-    page_ids = remaining_ids.order_by(LessThan(F("pk"), viewer.id), "pk")[: PAGE_SIZE + 1]
-    return _build_page(viewer, _USER_ROWS.filter(id__in=page_ids)), listed_ids.count()
+            return _build_page(query, listed_rows), len(listed_rows)
+    return _list_crowd(query, condition)
 
 
 def list_city_members(query: ListQuery, city_id: int) -> Page:
     if city_id not in load_cities():
         raise ApiError(ErrorCode.NOT_FOUND)
-    listed_ids = _select_listed_ids(query.viewer, _build_condition(query, city_id=city_id))
-    # A city is too large to sort. Each range is read from the index in order, up to the limit.
-    first_ids, *other_ids = (
-        listed_ids.filter(id_range).order_by("pk")[: PAGE_SIZE + 1]
-        for id_range in _list_remaining_ranges(query)
+    viewer_id, start_id = query.viewer.id, query.start_id
+    listed_ids = _PRESENCE_IDS.filter(
+        _build_condition(query, city_id=city_id), _exclude_ids(query.viewer)
     )
-    page_ids = first_ids.union(*other_ids, all=True) if other_ids else first_ids
-    return _build_page(query.viewer, _USER_ROWS.filter(id__in=page_ids))
+    # A city is too large to sort. Each id range is read from the index in order, up to the limit.
+    if start_id < viewer_id:
+        page_ids = listed_ids.filter(pk__gt=start_id, pk__lt=viewer_id)[: PAGE_SIZE + 1]
+    else:
+        before_wrap = listed_ids.filter(pk__gt=start_id)[: PAGE_SIZE + 1]
+        after_wrap = listed_ids.filter(pk__lt=viewer_id)[: PAGE_SIZE + 1]
+        page_ids = before_wrap.union(after_wrap, all=True)
+    return _build_page(query, _USER_ROWS.filter(id__in=page_ids))
+
+
+def _list_crowd(query: ListQuery, condition: Q) -> tuple[Page, int]:
+    """Count and sort in one pass over Presence, and read only the page's rows from User."""
+    # The cursor rotates the order. As a filter, it would take earlier pages out of the count.
+    ids_with_count = _PRESENCE_IDS_WITH_COUNT.filter(condition, _exclude_ids(query.viewer))
+    head = ids_with_count.order_by(LessThanOrEqual(F("pk"), query.start_id), "pk")[: PAGE_SIZE + 1]
+    counts_by_id = dict(head)
+    page = _build_page(query, _USER_ROWS.filter(id__any=list(counts_by_id)))
+    return page, max(counts_by_id.values(), default=0)
 
 
 def _build_condition(query: ListQuery, **area: object) -> Q:
@@ -96,19 +110,14 @@ def _build_condition(query: ListQuery, **area: object) -> Q:
     return Q(**area, **filter_lookups, updated_at__gt=get_presence_cutoff())
 
 
-def _select_listed_ids(viewer: Viewer, condition: Q) -> QuerySet[Presence, Any]:
-    return _PRESENCE_IDS.filter(condition, ~Q(pk__any=list(viewer.excluded_ids)))
+def _exclude_ids(viewer: Viewer) -> Q:
+    return ~Q(pk__any=list(viewer.excluded_ids))
 
 
-def _list_remaining_ranges(query: ListQuery) -> list[Q]:
-    """Return the id ranges from the cursor round to the viewer's id, in list order."""
-    viewer_id = query.viewer.id
-    start_id = query.after_id or viewer_id
-    if start_id < viewer_id:
-        return [Q(pk__gt=start_id, pk__lt=viewer_id)]
-    return [Q(pk__gt=start_id), Q(pk__lt=viewer_id)]
-
-
-def _build_page(viewer: Viewer, rows: Iterable[MemberRow]) -> Page:
-    ordered_rows = sorted(rows, key=lambda row: (row[0].int - viewer.id.int) % 2**128)
-    return Page(*split_page(ordered_rows, PAGE_SIZE, lambda row: (row[0],)))
+def _build_page(query: ListQuery, rows: Iterable[MemberRow]) -> Page:
+    """Return, in list order, the first of the `rows` that come after the cursor."""
+    origin = query.viewer.id.int
+    start_offset = (query.start_id.int - origin) % _ID_COUNT
+    rows_by_offset = {(row[0].int - origin) % _ID_COUNT: row for row in rows}
+    remaining = [rows_by_offset[key] for key in sorted(rows_by_offset) if key > start_offset]
+    return Page(*split_page(remaining, PAGE_SIZE, lambda row: (row[0],)))

@@ -1,12 +1,13 @@
 from typing import Any
 
 from django.db.backends.base.base import BaseDatabaseWrapper
-from django.db.models import BigIntegerField, Lookup, OneToOneField
+from django.db.models import BigIntegerField, Lookup, OneToOneField, UUIDField
 from django.db.models.sql.compiler import SQLCompiler
 
 
 @BigIntegerField.register_lookup
 @OneToOneField.register_lookup
+@UUIDField.register_lookup
 class AnyLookup(Lookup[Any]):
     """`field__any=values`: like `__in`, with the list bound as one array parameter.
 

@@ -18,6 +18,11 @@ from nearish.core.rate_limits import RateLimit
 from nearish.core.schema import CURSOR_PARAMETER, build_page_serializer
 from nearish.core.validation import validate_input
 from nearish.discovery import selectors, services
+from nearish.discovery.authentication import (
+    PresenceAuthentication,
+    ViewerAuthentication,
+    build_viewer,
+)
 from nearish.discovery.filters import MemberFilters
 from nearish.discovery.lists import ListQuery, list_city_members, list_nearby_members
 from nearish.discovery.serializers import (
@@ -33,13 +38,12 @@ from nearish.discovery.serializers import (
     PresenceSerializer,
     serialize_entries,
 )
-from nearish.discovery.viewers import ViewerAuthentication, build_viewer
 
 # Both fail open: a Redis outage must not refuse entering a geofence or blocking someone.
 PRESENCE_LIMIT = RateLimit(name="presence", limit=10, window=timedelta(minutes=1), fail_open=True)
 BLOCK_LIMIT = RateLimit(name="block", limit=200, window=timedelta(hours=1), fail_open=True)
 
-# drf-spectacular would take ViewerAuthentication for a second scheme with the same name.
+# drf-spectacular would take each authentication subclass for another scheme with the same name.
 ACCESS_TOKEN_AUTH: Any = [{BearerAuthenticationScheme.name: []}]
 
 
@@ -48,8 +52,11 @@ class MemberView(APIView):
 
 
 class PresenceView(MemberView):
+    authentication_classes = (PresenceAuthentication,)
+
     @extend_schema(
         operation_id="updatePresence",
+        auth=ACCESS_TOKEN_AUTH,
         request=PresenceSerializer,
         responses=PresenceResultSerializer,
     )

@@ -1,4 +1,4 @@
-"""What a member list needs to know about its viewer, loaded by the query that authenticates."""
+"""Authentication for the busiest routes: its one query loads what the route needs, and no more."""
 
 from datetime import datetime
 from typing import NamedTuple, TypedDict, cast
@@ -15,6 +15,10 @@ from nearish.discovery.models import get_presence_cutoff
 from nearish.discovery.visibility import select_blocked_ids
 
 _blocked_ids, _blocker_ids = select_blocked_ids(OuterRef("id"))
+
+
+class PresenceAuthentication(BearerAuthentication):
+    users = User.objects.only("status", "has_profile", "uses_geofences")
 
 
 class ViewerAnnotations(TypedDict):
