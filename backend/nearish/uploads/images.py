@@ -29,15 +29,19 @@ _TRANSPOSITIONS = {
 }
 
 
+# Width and height in pixels.
+Size = tuple[int, int]
+
+
 class EncodedImage(NamedTuple):
     image: bytes
     thumbnail: bytes
 
 
-def reencode_image(file: IO[bytes], *, max_side: int) -> EncodedImage:
-    """Raises `image_too_large` before decoding, or `image_unsupported`."""
+def reencode_image(file: IO[bytes], *, max_size: Size) -> EncodedImage:
+    """Fit to `max_size`. Raises `image_too_large` before decoding, or `image_unsupported`."""
     try:
-        image = _decode_image(file, max_side)
+        image = _decode_image(file, max_size)
     except Image.DecompressionBombError as error:
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE) from error
     except _DECODING_ERRORS as error:
@@ -49,22 +53,27 @@ def reencode_image(file: IO[bytes], *, max_side: int) -> EncodedImage:
     return EncodedImage(_encode_jpeg(image), _encode_jpeg(thumbnail))
 
 
-def _decode_image(file: IO[bytes], max_side: int) -> Image.Image:
+def _decode_image(file: IO[bytes], max_size: Size) -> Image.Image:
     # The JPEG plugin also opens MPO, the multi-picture JPEG that phones write, at its first frame.
     with Image.open(file, formats=("JPEG", "PNG")) as source:
         if source.width * source.height > MAX_PIXEL_COUNT or max(source.size) > MAX_INPUT_SIDE:
             raise ApiError(ErrorCode.IMAGE_TOO_LARGE)
-        scale = min(max_side / max(source.size), 1)
+        scale = _calculate_scale(source, max_size)
         source.draft(None, (math.ceil(source.width * scale), math.ceil(source.height * scale)))
         source.load()
         transposition = _read_transposition(source)
         icc_profile = source.info.get("icc_profile")
-        image = _reduce_image(source, factor=max(max(source.size) // max_side, 1))
+        image = _reduce_image(source, factor=int(1 / _calculate_scale(source, max_size)))
         source.close()
 
-    image.thumbnail((max_side, max_side), Image.Resampling.LANCZOS)
+    image.thumbnail(max_size, Image.Resampling.LANCZOS)
     image = _convert_to_srgb(image, icc_profile)
     return image if transposition is None else image.transpose(transposition)
+
+
+def _calculate_scale(image: Image.Image, max_size: Size) -> float:
+    max_width, max_height = max_size
+    return min(max_width / image.width, max_height / image.height, 1)
 
 
 def _read_transposition(image: Image.Image) -> Image.Transpose | None:

@@ -11,13 +11,17 @@ from django.utils import timezone
 
 from nearish.core.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
 from nearish.uploads import files
-from nearish.uploads.images import EncodedImage, reencode_image
+from nearish.uploads.images import EncodedImage, Size, reencode_image
 from nearish.uploads.models import Upload, UploadPurpose
 
 UNATTACHED_LIFETIME = timedelta(days=7)
 MAX_QUEUED_IMAGES = 6
-# A screenshot keeps more pixels, because a moderator must read its text.
-_MAX_SIDES = {UploadPurpose.PHOTO: 1600, UploadPurpose.SELFIE: 1600, UploadPurpose.SCREENSHOT: 3200}
+_MAX_SIZES = {
+    UploadPurpose.PHOTO: (1600, 1600),
+    UploadPurpose.SELFIE: (1600, 1600),
+    # A moderator must be able to read a scrolling screenshot of a whole chat.
+    UploadPurpose.SCREENSHOT: (2048, 16_384),
+}
 
 # One decoder per process bounds memory to one image and leaves CPU for chat. The queue limit
 # keeps waiting uploads from occupying every request thread.
@@ -26,7 +30,7 @@ _queue_slots = BoundedSemaphore(MAX_QUEUED_IMAGES)
 
 
 def create_upload(*, owner_id: UUID, purpose: UploadPurpose, file: IO[bytes]) -> Upload:
-    encoded = _reencode_in_queue(file, _MAX_SIDES[purpose])
+    encoded = _reencode_in_queue(file, _MAX_SIZES[purpose])
     # The row comes first: if a write fails, expiry still removes the files written so far.
     upload = Upload.objects.create(
         owner_id=owner_id, purpose=purpose, expires_at=timezone.now() + UNATTACHED_LIFETIME
@@ -85,12 +89,12 @@ def delete_uploads(uploads: QuerySet[Upload]) -> None:
         upload.delete()
 
 
-def _reencode_in_queue(file: IO[bytes], max_side: int) -> EncodedImage:
+def _reencode_in_queue(file: IO[bytes], max_size: Size) -> EncodedImage:
     if not _queue_slots.acquire(blocking=False):
         raise ApiError(
             ErrorCode.SERVICE_UNAVAILABLE, "The image queue is full.", retry_after_seconds=2
         )
     try:
-        return _decoder.submit(reencode_image, file, max_side=max_side).result()
+        return _decoder.submit(reencode_image, file, max_size=max_size).result()
     finally:
         _queue_slots.release()

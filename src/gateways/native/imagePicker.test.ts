@@ -36,7 +36,7 @@ test('passes the options that make the library re-encode HEIC', async () => {
     mediaType: 'photo',
     quality: 0.8,
     maxWidth: 2048,
-    maxHeight: 2048,
+    maxHeight: 16384,
     assetRepresentationMode: 'compatible',
     selectionLimit: 4,
   });

@@ -25,7 +25,8 @@ const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   quality: 0.8,
   maxWidth: 2048,
-  maxHeight: 2048,
+  // A scrolling screenshot of a chat must keep a readable width.
+  maxHeight: 16384,
   assetRepresentationMode: 'compatible',
 };
 

@@ -14,8 +14,8 @@ BLUE = (0, 0, 255)
 WHITE = (255, 255, 255)
 
 
-def reencode(file, max_side=1600):
-    return Image.open(BytesIO(reencode_image(file, max_side=max_side).image))
+def reencode(file, max_size=(1600, 1600)):
+    return Image.open(BytesIO(reencode_image(file, max_size=max_size).image))
 
 
 def get_error_code(file):
@@ -66,7 +66,7 @@ def test_applies_the_exif_orientation(orientation):
 def test_removes_all_metadata(image_format, options):
     file = encode_image(None, image_format, exif=build_exif(), **options)
 
-    for content in reencode_image(file, max_side=1600):
+    for content in reencode_image(file, max_size=(1600, 1600)):
         assert [marker for marker, _ in Image.open(BytesIO(content)).applist] == ["APP0"]
 
 
@@ -119,7 +119,9 @@ def test_ignores_a_corrupt_profile():
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 def test_shrinks_a_large_image_whole(image_format):
-    image = reencode(encode_image(build_marked_image((3001, 2001)), image_format), max_side=600)
+    file = encode_image(build_marked_image((3001, 2001)), image_format)
+
+    image = reencode(file, max_size=(600, 600))
 
     assert image.size == (600, 400)
     assert_color(image, RED, (290, 190))

@@ -45,6 +45,14 @@ def test_private_upload_has_no_public_url(client, purpose):
     assert client.get(build_photo_url(upload["id"])).status_code == 404
 
 
+def test_scrolling_screenshot_keeps_its_width(client):
+    file = encode_image(Image.new("RGB", (1080, 12_000)), "PNG")
+
+    upload = post_upload(client, file, purpose="screenshot").json()
+
+    assert Image.open(BytesIO(read_image(upload["id"]))).size == (1080, 12_000)
+
+
 def test_format_comes_from_the_bytes_not_the_name(client):
     assert post_upload(client, encode_image(None, "PNG")).status_code == 201
 

@@ -141,7 +141,7 @@ form:not(:has([value='warn']:checked)) .member_message { display: none; }
 
 .images { display: flex; flex-wrap: wrap; gap: 8px; }
 .images img { max-width: 100%; height: 144px; border: 1px solid var(--border); border-radius: 16px; object-fit: contain; }
-.images.screenshots img { height: 280px; }
+.images.screenshots img { min-width: 120px; height: 280px; object-fit: cover; object-position: top; }
 .images.large { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); }
 .images.large img { height: auto; max-height: 320px; }
 .selfie-large { width: 100%; max-height: 380px; border-radius: 16px; object-fit: contain; }
