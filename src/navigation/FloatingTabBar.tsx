@@ -51,10 +51,7 @@ export function FloatingTabBar({
   return (
     <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[
-        styles.dock,
-        { paddingBottom: Math.max(insets.bottom, spacing.sm) },
-      ]}
+      style={styles.dock}
     >
       <Fade
         color={colors.background}
@@ -65,7 +62,13 @@ export function FloatingTabBar({
       {activeName !== 'Safety' && (
         <ActiveShareStrip onPress={() => navigation.navigate('Safety')} />
       )}
-      <View role="tablist" style={styles.bar}>
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { marginBottom: Math.max(insets.bottom, spacing.sm) },
+        ]}
+      >
         {state.routes.map(({ key, name }) => (
           <TabButton
             key={key}

@@ -23,7 +23,10 @@ export async function createRuntime(
   config: AppConfig,
 ): Promise<Runtime> {
   const { appState, connectivity, deviceInfo } = gateways;
-  focusManager.setEventListener(setFocused => appState.onChange(setFocused));
+  focusManager.setEventListener(setFocused => {
+    setFocused(appState.isForeground());
+    return appState.onChange(setFocused);
+  });
   onlineManager.setEventListener(setOnline => {
     setOnline(connectivity.isOnline());
     return connectivity.onChange(setOnline);
