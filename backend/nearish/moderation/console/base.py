@@ -10,7 +10,7 @@ from django.contrib.admin import SimpleListFilter
 from django.contrib.admin.templatetags.admin_urls import add_preserved_filters
 from django.db.models import Q, QuerySet
 from django.http import HttpRequest, HttpResponse
-from django.shortcuts import get_object_or_404, redirect
+from django.shortcuts import redirect
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
@@ -123,7 +123,11 @@ class ReviewAdmin(ListAdmin):
         return [*super().get_urls(), self.build_route("<uuid:pk>/", self.review_view, "change")]
 
     def review_view(self, request: ModeratorRequest, pk: UUID) -> HttpResponse:
-        subject = get_object_or_404(self.get_queryset(request), pk=pk)
+        subject = self.get_queryset(request).filter(pk=pk).first()
+        if subject is None:
+            self.message_user(request, f"That {self.opts.verbose_name} no longer exists.", "error")
+            return redirect(self._get_list_url(request))
+
         decision_forms = {
             form_class.prefix: form_class(
                 request.POST if request.POST.get("form") == form_class.prefix else None,

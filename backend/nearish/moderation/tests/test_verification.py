@@ -110,6 +110,15 @@ def test_badge_needs_one_reviewed_photo(console, client, user, verification, kep
     assert bool(response.json()["reviewedPhotoIds"]) == bool(kept_count)
 
 
+def test_review_of_a_cancelled_request_returns_to_the_queue(console, user, verification):
+    delete_account(user=user)
+
+    page = review(console, verification, "approve")
+
+    assert page.request["PATH_INFO"] == QUEUE_URL
+    assert "That verification request no longer exists." in page.text
+
+
 def test_deletion_erases_a_pending_selfie(transactional_db, user, verification):
     delete_account(user=user)
 
