@@ -39,7 +39,7 @@ export function DeleteAccountScreen() {
     const isConfirmed = await dialogs.confirm({
       icon: Trash,
       title: 'Delete your account for good?',
-      message: 'You can’t get it back, not even in the next 28 days.',
+      message: 'There’s no way to get it back.',
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });

@@ -43,7 +43,7 @@ export function ReportSubmittedScreen({
             <IconDisc icon={ShieldCheck} size="lg" color="success" />
           }
           title="Report sent"
-          message="Thank you for telling us. Our team will review it, and we’ll let you know when the case is closed."
+          message="Thank you. Our team will review it and tell you when the case is closed."
         />
         <CaseIdCard caseId={caseId} />
         <RowGroup>

@@ -5,7 +5,13 @@ import { serveList } from '../../../dev/testing/reports';
 import { storedAppearance } from '../../storage/deviceValues';
 import { SettingsScreen } from './SettingsScreen';
 
-beforeEach(() => serveList('/blocks', []));
+/** Resolves once the count of blocked users has loaded. */
+async function renderSettings(options) {
+  serveList('/blocks', [{ userId: 'user-1' }, { userId: 'user-2' }]);
+  const rendered = await renderScreen(SettingsScreen, options);
+  await screen.findByText('2');
+  return rendered;
+}
 
 test.each([
   ['Preview profile', 'ProfilePreview'],
@@ -19,7 +25,7 @@ test.each([
   ['About Nearish', 'About'],
   ['Delete account', 'DeleteAccount'],
 ])('%s opens %s', async (name, routeName) => {
-  const { navigation } = await renderScreen(SettingsScreen, {
+  const { navigation } = await renderSettings({
     destinations: [routeName],
   });
 
@@ -33,22 +39,22 @@ test.each([
   ['verified', 'Verified'],
   ['rejected', 'Not verified'],
 ])('shows verification status %s', async (verificationStatus, title) => {
-  await renderScreen(SettingsScreen, { me: { verificationStatus } });
+  await renderSettings({ me: { verificationStatus } });
 
   expect(screen.getByText(title)).toBeOnTheScreen();
 });
 
 test('counts the blocked users', async () => {
-  serveList('/blocks', [{ userId: 'user-1' }, { userId: 'user-2' }]);
+  await renderSettings();
 
-  await renderScreen(SettingsScreen);
-
-  expect(await screen.findByText('2')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Blocked users' }),
+  ).toHaveTextContent('Blocked users2');
 });
 
 test('turns Hidden Mode on', async () => {
   server.onPut('/me/hidden').reply(200, buildMe({ hidden: true }));
-  await renderScreen(SettingsScreen);
+  await renderSettings();
 
   fireEvent.press(screen.getByRole('switch', { name: 'Hidden Mode' }));
 
@@ -58,7 +64,7 @@ test('turns Hidden Mode on', async () => {
 });
 
 test('stores the appearance', async () => {
-  const { runtime } = await renderScreen(SettingsScreen);
+  const { runtime } = await renderSettings();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Light' }));
 
@@ -66,7 +72,7 @@ test('stores the appearance', async () => {
 });
 
 test('opens a mail to support', async () => {
-  const { device } = await renderScreen(SettingsScreen);
+  const { device } = await renderSettings();
 
   fireEvent.press(screen.getByText('Contact support'));
 
@@ -74,7 +80,7 @@ test('opens a mail to support', async () => {
 });
 
 test('copies the support address on a device without a mail app', async () => {
-  const { device } = await renderScreen(SettingsScreen);
+  const { device } = await renderSettings();
   jest.spyOn(device.gateways.links, 'openUrl').mockResolvedValue(false);
 
   fireEvent.press(screen.getByText('Contact support'));
@@ -85,7 +91,7 @@ test('copies the support address on a device without a mail app', async () => {
 
 test('saves the export as a JSON file', async () => {
   server.onGet('/me/export').reply(200, { reports: [] });
-  const { device } = await renderScreen(SettingsScreen);
+  const { device } = await renderSettings();
 
   fireEvent.press(screen.getByText('Download my data'));
 
@@ -96,7 +102,7 @@ test('saves the export as a JSON file', async () => {
 
 test('explains a failed export', async () => {
   server.onGet('/me/export').networkError();
-  await renderScreen(SettingsScreen);
+  await renderSettings();
 
   fireEvent.press(screen.getByText('Download my data'));
 
@@ -106,7 +112,7 @@ test('explains a failed export', async () => {
 });
 
 test('asks before signing out', async () => {
-  await renderScreen(SettingsScreen);
+  await renderSettings();
 
   fireEvent.press(screen.getByText('Sign out'));
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildLocalImage, createFakeDevice } from '../../../dev/gateways';
 import { buildMe, renderScreen, server } from '../../../dev/testing';
@@ -15,7 +15,8 @@ function renderWithCamera(camera = 'granted', overrides = {}) {
 }
 
 async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 beforeEach(() => {

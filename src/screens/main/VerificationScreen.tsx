@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { Banner } from '../../components/Banner';
@@ -17,6 +18,7 @@ import { useSelfie } from '../../features/verification/hooks/useSelfie';
 import { canRequestVerification } from '../../features/verification/lib/verificationRules';
 import type { LocalImage } from '../../gateways';
 import type { MainScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 
 export function VerificationScreen({
   navigation,
@@ -95,18 +97,26 @@ function SendActions({ selfie, onRetake }: SendActionsProps) {
   return (
     <>
       <FieldError message={error && getErrorMessage(error)} />
-      <Button
-        label="Send selfie"
-        isLoading={isPending}
-        onPress={() => sendSelfie(selfie)}
-      />
-      <Button
-        label="Retake"
-        variant="plain"
-        size="md"
-        disabled={isPending}
-        onPress={onRetake}
-      />
+      <View style={styles.buttons}>
+        <Button
+          label="Retake"
+          variant="secondary"
+          disabled={isPending}
+          onPress={onRetake}
+          style={styles.button}
+        />
+        <Button
+          label="Send selfie"
+          isLoading={isPending}
+          onPress={() => sendSelfie(selfie)}
+          style={styles.button}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

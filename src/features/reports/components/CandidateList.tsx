@@ -36,7 +36,7 @@ export function CandidateList({ onSelect }: CandidateListProps) {
       <EmptyState
         icon={MessagesSquare}
         title="No recent chats"
-        message="To report someone you haven’t talked to, open their profile and tap Report, or describe them here."
+        message="To report someone you haven’t talked to, open their profile and tap Report, or describe them in the form."
       />
     );
   }

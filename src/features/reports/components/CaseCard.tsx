@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { Report } from '../../../api/reports';
 import { Card } from '../../../components/Card';
+import { SkeletonBlock } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useDateFormatters } from '../../../context/RuntimeContext';
 import {
@@ -47,8 +48,24 @@ export function CaseCard({ report }: { report: Report }) {
   );
 }
 
+export function CaseCardSkeleton() {
+  const styles = useStyles();
+  return (
+    <Card style={styles.skeleton}>
+      <View style={styles.heading}>
+        <SkeletonBlock width="45%" />
+        <SkeletonBlock width={64} height={24} />
+      </View>
+      <SkeletonBlock width="55%" height={16} />
+      <SkeletonBlock width="90%" />
+      <SkeletonBlock width="70%" />
+    </Card>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.xs },
+  skeleton: { gap: spacing.md },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

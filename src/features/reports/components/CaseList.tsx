@@ -8,10 +8,10 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState, ErrorState } from '../../../components/EmptyState';
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
-import { radius, spacing } from '../../../theme';
+import { Skeleton } from '../../../components/Skeleton';
+import { spacing } from '../../../theme';
 import { useReports } from '../hooks/useReports';
-import { CaseCard } from './CaseCard';
+import { CaseCard, CaseCardSkeleton } from './CaseCard';
 
 export function CaseList({ onCreateReport }: { onCreateReport(): void }) {
   const { bottom } = useSafeAreaInsets();
@@ -27,8 +27,8 @@ export function CaseList({ onCreateReport }: { onCreateReport(): void }) {
   if (query.isPending) {
     return (
       <Skeleton style={styles.skeleton}>
-        <SkeletonBlock height={160} borderRadius={radius.xl} />
-        <SkeletonBlock height={160} borderRadius={radius.xl} />
+        <CaseCardSkeleton />
+        <CaseCardSkeleton />
       </Skeleton>
     );
   }

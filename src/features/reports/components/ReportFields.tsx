@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '../../../components/Card';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { isolateDirection } from '../../../lib/text';
 import { spacing } from '../../../theme';
@@ -80,17 +79,12 @@ export function ReportFields({ form, isSubmitting }: ReportFieldsProps) {
           <SwitchRow
             icon={Ban}
             title={`Also block ${subjectName}`}
-            subtitle="You won’t see or hear from each other."
+            subtitle="You’ll disappear for each other."
             isOn={shouldBlock}
             onChange={isOn => setValue('shouldBlock', isOn)}
           />
         </RowGroup>
       )}
-      <Text variant="footnote" color="textSecondary" style={styles.disclosure}>
-        {subjectName
-          ? `The report keeps a copy of ${subjectName}’s profile, photos and your last 1,000 messages with them. They never learn who reported.`
-          : 'The report keeps what you write and attach. If you choose a person, it also keeps a copy of their profile, photos and your messages with them.'}
-      </Text>
     </View>
   );
 }
@@ -98,5 +92,4 @@ export function ReportFields({ form, isSubmitting }: ReportFieldsProps) {
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg },
   description: { maxHeight: 220 },
-  disclosure: { paddingHorizontal: spacing.xs },
 });

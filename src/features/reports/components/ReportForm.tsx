@@ -1,11 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   getErrorMessage,
@@ -34,6 +32,10 @@ import { discardDraft } from '../lib/submitReport';
 import { DraftList } from './DraftList';
 import { IconNote } from './IconNote';
 import { ReportFields } from './ReportFields';
+import { SaveStatus } from './SaveStatus';
+
+/** Below this width, at 100% text size, the save status moves to the footer. */
+const COMPACT_WIDTH = 360;
 
 interface ReportFormProps {
   initialDraft: ReportDraft;
@@ -50,6 +52,8 @@ export function ReportForm({
   const account = useAccount();
   const dialogs = useDialogs();
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < COMPACT_WIDTH;
   const form: DraftForm = useForm({ defaultValues: initialDraft });
   const autosave = useDraftAutosave(form);
   const submission = useSubmitReport();
@@ -93,25 +97,28 @@ export function ReportForm({
       ? 'Choose a category above.'
       : submission.error && getErrorMessage(submission.error);
 
+  const saveStatus = isStored && <SaveStatus hasFailed={autosave.hasFailed} />;
+  const footerNote = isCompact ? (
+    saveStatus
+  ) : (
+    <IconNote
+      icon={ShieldCheck}
+      color="success"
+      text="Our team reviews every report."
+    />
+  );
+
   return (
     <Screen
       header={
         <ScreenHeader
           title="Report a Problem"
-          trailing={isStored && <SaveStatus hasFailed={autosave.hasFailed} />}
+          trailing={!isCompact && saveStatus}
         />
       }
       footer={
         <>
-          {footerError ? (
-            <FieldError message={footerError} />
-          ) : (
-            <IconNote
-              icon={ShieldCheck}
-              color="success"
-              text="Our team reviews every report."
-            />
-          )}
+          {footerError ? <FieldError message={footerError} /> : footerNote}
           <Button
             label="Submit report"
             isLoading={isSubmitting}
@@ -125,7 +132,7 @@ export function ReportForm({
           <Banner
             icon={WifiOff}
             title="You’re offline"
-            message="Your draft stays on this phone. Submit it when you reconnect."
+            message="Keep writing, and submit when you reconnect."
           />
         )}
         {hasContent(initialDraft) && (
@@ -133,7 +140,7 @@ export function ReportForm({
             icon={FilePen}
             color="primaryText"
             title="Your unsent report"
-            message="Carry on where you left off."
+            message="Just as you left it."
             action={{ label: 'Start another', onPress: onStartNew }}
           />
         )}
@@ -151,14 +158,6 @@ export function ReportForm({
         )}
       </View>
     </Screen>
-  );
-}
-
-function SaveStatus({ hasFailed }: { hasFailed: boolean }) {
-  return hasFailed ? (
-    <IconNote icon={CircleAlert} color="dangerText" text="Not saved" />
-  ) : (
-    <IconNote icon={Check} color="success" text="Draft saved" />
   );
 }
 

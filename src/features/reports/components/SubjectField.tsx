@@ -61,6 +61,10 @@ export function SubjectField({ subject, onChange }: SubjectFieldProps) {
           />
         )}
       </Card>
+      <Text variant="caption" color="textSecondary" style={styles.disclosure}>
+        The report keeps a copy of their profile, photos and your messages with
+        them. We never say who reported.
+      </Text>
       <Sheet
         isVisible={isSheetVisible}
         onDismiss={() => setIsSheetVisible(false)}
@@ -101,5 +105,6 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   name: { flex: 1 },
+  disclosure: { paddingHorizontal: spacing.xs },
   sheetHeading: { gap: spacing.xs },
 });

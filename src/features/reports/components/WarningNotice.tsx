@@ -51,9 +51,6 @@ export function WarningNotice() {
       }}
     >
       <Text>{warning.message}</Text>
-      <Text variant="footnote" color="textSecondary">
-        Breaking the rules again can lead to a permanent ban.
-      </Text>
     </NoticeCard>
   );
 }

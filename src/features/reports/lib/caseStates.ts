@@ -21,7 +21,7 @@ export const CASE_STATES: Record<Report['state'], CaseState> = {
   actioned: {
     label: 'Action taken',
     color: 'success',
-    explanation: 'We reviewed it and took action. Thank you for telling us.',
+    explanation: 'We reviewed it and took action. Thank you.',
   },
   dismissed: {
     label: 'Closed',

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -8,6 +8,8 @@ import { PageIntro } from '../../settings/components/PageIntro';
 import { ImageTile } from '../../uploads/components/ImageTile';
 import { createUploadQueue } from '../../uploads/lib/uploadQueue';
 
+const TILE_HEIGHT_FRACTION = 0.44;
+
 interface SelfieReviewProps {
   selfie: LocalImage;
   onRemove(): void;
@@ -16,6 +18,7 @@ interface SelfieReviewProps {
 /** Unlike `UploadTile`, starts no upload: the selfie leaves the device on Send. */
 export function SelfieReview({ selfie, onRemove }: SelfieReviewProps) {
   const queue = useService(createUploadQueue);
+  const { height } = useWindowDimensions();
   const upload = useStore(queue.store, states => states[selfie.uri]);
   return (
     <PageIntro
@@ -24,7 +27,7 @@ export function SelfieReview({ selfie, onRemove }: SelfieReviewProps) {
           uri={selfie.uri}
           label="selfie"
           onRemove={onRemove}
-          style={styles.tile}
+          style={[styles.tile, { height: height * TILE_HEIGHT_FRACTION }]}
         >
           {upload?.status === 'uploading' && (
             <ProgressBar label="Uploading selfie" fraction={upload.fraction} />
@@ -38,5 +41,5 @@ export function SelfieReview({ selfie, onRemove }: SelfieReviewProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '66%', aspectRatio: 3 / 4 },
+  tile: { aspectRatio: 3 / 4 },
 });

@@ -28,7 +28,7 @@ const CAMERA_TOPIC: Topic = {
 const LIGHT_TOPIC: Topic = {
   icon: Sun,
   title: 'Face the light',
-  body: 'Look at the camera, with no sunglasses or hat.',
+  body: 'Take off sunglasses and hats.',
 };
 
 const PRIVACY_TOPIC: Topic = {
