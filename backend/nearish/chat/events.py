@@ -1,6 +1,7 @@
-"""The server-to-client chat events, each addressed to `participant.user`."""
+"""The server-to-client chat events. One built from a `participant` goes to its user."""
 
 from functools import partial
+from uuid import UUID
 
 from django.db import transaction
 
@@ -16,6 +17,10 @@ def publish_on_commit(*events: Event) -> None:
 def build_update_event(participant: Participant) -> Event:
     payload = build_conversation_payload(participant)
     return Event(participant.user_id, "conversation:update", payload)
+
+
+def build_visibility_event(user_id: UUID) -> Event:
+    return Event(user_id, "visibility:update", {})
 
 
 def build_removal_event(participant: Participant) -> Event:

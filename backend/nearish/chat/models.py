@@ -68,6 +68,8 @@ class Participant(models.Model):
         User, on_delete=models.CASCADE, related_name="participations", db_index=False
     )
     peer = models.ForeignKey(User, on_delete=models.CASCADE, related_name="peer_participations")
+    # The name at the last message. Reports show it, so a blocked member cannot follow a rename.
+    peer_name = models.CharField(max_length=30)
     is_initiator = models.BooleanField()
     state = models.CharField(choices=ConversationState, default=ConversationState.REQUEST)
     last_message = models.ForeignKey(Message, on_delete=models.CASCADE, related_name="+")

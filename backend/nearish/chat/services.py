@@ -141,8 +141,21 @@ def _create_request(message: Message, recipient_id: UUID) -> ParticipantPair:
         "last_message_at": message.sent_at,
     }
     pair = ParticipantPair(
-        own=Participant(user=sender, peer=recipient, is_initiator=True, **shared),
-        peer=Participant(user=recipient, peer=sender, is_initiator=False, unread_count=1, **shared),
+        own=Participant(
+            user=sender,
+            peer=recipient,
+            peer_name=recipient.display_name,
+            is_initiator=True,
+            **shared,
+        ),
+        peer=Participant(
+            user=recipient,
+            peer=sender,
+            peer_name=sender.display_name,
+            is_initiator=False,
+            unread_count=1,
+            **shared,
+        ),
     )
     Participant.objects.bulk_create(pair)
     return pair
@@ -176,6 +189,7 @@ def _append_message(message: Message, pair: ParticipantPair) -> None:
     peer.peer_read_sequence = own.read_sequence
     for participant in pair:
         participant.state = ConversationState.ACTIVE
+        participant.peer_name = participant.peer.display_name
         participant.last_message = message
         participant.last_message_at = message.sent_at
         participant.last_sequence = message.sequence

@@ -101,10 +101,12 @@ class LiveLocationSerializer(PositionSerializer):
 
 
 class LiveShareSerializer(serializers.Serializer[Any]):
+    """For an unknown token, `displayName`, `kind` and `expiresAt` are absent."""
+
     state = serializers.ChoiceField(LiveState.choices)
-    displayName = serializers.CharField(source="share.user.display_name", allow_null=True)
-    kind = serializers.ChoiceField(ShareKind.choices, source="share.kind", allow_null=True)
-    expiresAt = serializers.DateTimeField(source="share.expires_at", allow_null=True)
+    displayName = serializers.CharField(source="share.user.display_name", required=False)
+    kind = serializers.ChoiceField(ShareKind.choices, source="share.kind", required=False)
+    expiresAt = serializers.DateTimeField(source="share.expires_at", required=False)
     location = LiveLocationSerializer(source="fix", allow_null=True)
 
 

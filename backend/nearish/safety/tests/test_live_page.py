@@ -18,9 +18,6 @@ def test_unknown_token_is_waiting(anonymous_client):
     assert "Waiting for their phone" in response.text
     assert anonymous_client.get("/live/unknown/location").json() == {
         "state": "waiting",
-        "displayName": None,
-        "kind": None,
-        "expiresAt": None,
         "location": None,
     }
 

@@ -217,7 +217,7 @@ def test_account_deletion_erases_contacts_and_shares(user, client, panic):
 
     delete_account(user=user)
 
-    assert panic.get_live_data()["displayName"] is None
+    assert panic.get_live_data() == {"state": "waiting", "location": None}
     assert not TrustedContact.objects.exists()
 
 

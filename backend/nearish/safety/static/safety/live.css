@@ -137,6 +137,7 @@ header strong {
   aspect-ratio: 4 / 3;
 }
 
+.map picture,
 .map img,
 .accuracy {
   position: absolute;
@@ -185,7 +186,7 @@ header strong {
 }
 
 .disc {
-  padding: 26px;
+  padding: 22px;
   border: 1px solid var(--border);
   border-radius: 50%;
   background: var(--surface);
@@ -210,15 +211,20 @@ header strong {
 
 h1 {
   margin: 6px 0 4px;
-  font-size: clamp(1.5rem, 7vw, 1.75rem);
+  font-size: clamp(1.5rem, 6.6vw, 1.75rem);
   font-weight: 800;
   letter-spacing: -0.02em;
   line-height: 1.2;
+  text-wrap: balance;
 }
 
 p {
   color: var(--text-secondary);
   font-size: 0.9375rem;
+}
+
+p + p {
+  margin-top: 6px;
 }
 
 .card {
