@@ -49,8 +49,8 @@ class Report(models.Model):
     # Identifies the reported person across deletion and re-registration; blank if there is none.
     reported_email_hash = models.CharField(max_length=64, blank=True, db_index=True)
     reported_name = models.CharField(max_length=30, blank=True)
-    # False if the reporter could not see the profile, so that reporting an id reveals nothing.
-    is_name_disclosed = models.BooleanField(default=False)
+    # The name that the reporter already knew, if any, so that reporting an id reveals nothing.
+    disclosed_name = models.CharField(max_length=30, blank=True)
     category = models.CharField(max_length=10, choices=ReportCategory)
     is_urgent = models.GeneratedField(
         expression=models.ExpressionWrapper(

@@ -26,16 +26,21 @@ def list_own_reports(*, user: User, cursor: str | None) -> tuple[list[Report], s
     )
 
 
+def select_report_candidates(user: User) -> QuerySet[Participant]:
+    """Select the conversations of `user` with a message in the last RETENTION_PERIOD.
+
+    Nothing is read from the peer's account or from Block, and `peer_name` is a copy. A block, a
+    ban and a deletion are therefore indistinguishable, and a later name stays private.
+    """
+    return user.participations.filter(last_message_at__gt=timezone.now() - RETENTION_PERIOD)
+
+
 def list_report_candidates(*, user: User, cursor: str | None) -> tuple[list[Any], str | None]:
-    """Return recent peers. It reads no status and no Block, so all of them look alike."""
     rows = (
-        Participant.objects.filter(
-            _build_cursor_filter(cursor, "last_message_at", "peer_id"),
-            user=user,
-            last_message_at__gt=timezone.now() - RETENTION_PERIOD,
-        )
+        select_report_candidates(user)
+        .filter(_build_cursor_filter(cursor, "last_message_at", "peer_id"))
         .order_by("-last_message_at", "-peer_id")
-        .values("peer_id", "peer__display_name", "last_message_at")
+        .values("peer_id", "peer_name", "last_message_at")
     )
     return split_page(
         rows[: PAGE_SIZE + 1], PAGE_SIZE, lambda row: (row["last_message_at"], row["peer_id"])

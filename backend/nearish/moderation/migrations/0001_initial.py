@@ -34,7 +34,7 @@ class Migration(migrations.Migration):
                 ('case_id', models.CharField(default=nearish.moderation.models.generate_case_id, max_length=9, unique=True, verbose_name='case ID')),
                 ('reported_email_hash', models.CharField(blank=True, db_index=True, max_length=64)),
                 ('reported_name', models.CharField(blank=True, max_length=30)),
-                ('is_name_disclosed', models.BooleanField(default=False)),
+                ('disclosed_name', models.CharField(blank=True, max_length=30)),
                 ('category', models.CharField(choices=[('harassment', 'Harassment'), ('fake', 'Fake profile'), ('underage', 'Underage'), ('threat', 'Threat'), ('other', 'Other')], max_length=10)),
                 ('is_urgent', models.GeneratedField(db_persist=True, expression=models.ExpressionWrapper(models.Q(('category__in', ('threat', 'underage'))), models.BooleanField()), output_field=models.BooleanField())),
                 ('description', models.TextField()),

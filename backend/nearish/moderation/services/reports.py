@@ -11,6 +11,7 @@ from nearish.core.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
 from nearish.core.rate_limits import RateLimit
 from nearish.discovery.visibility import select_visible_users
 from nearish.moderation.models import Report, ReportCategory
+from nearish.moderation.selectors import select_report_candidates
 from nearish.uploads.models import UploadPurpose
 from nearish.uploads.services import attach_uploads, copy_photos, retain_uploads
 
@@ -69,10 +70,15 @@ def _capture_evidence(report: Report, *, reporter: User, reported_user: User) ->
     report.profile_snapshot = _snapshot_profile(reported_user)
     report.photo_ids = copy_photos(reported_user.photo_ids)
     report.message_snapshot = _snapshot_messages(reporter, reported_user)
-    report.is_name_disclosed = (
-        bool(report.message_snapshot)
-        or select_visible_users(reporter.id).filter(id=reported_user.id).exists()
-    )
+    report.disclosed_name = _get_known_name(reporter, reported_user)
+
+
+def _get_known_name(reporter: User, reported_user: User) -> str:
+    """Return the name that another route already shows to `reporter`, or an empty string."""
+    if select_visible_users(reporter.id).filter(id=reported_user.id).exists():
+        return reported_user.display_name
+    candidate = select_report_candidates(reporter).filter(peer=reported_user).first()
+    return candidate.peer_name if candidate else ""
 
 
 def _snapshot_profile(user: User) -> dict[str, Any]:

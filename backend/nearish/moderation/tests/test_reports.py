@@ -88,6 +88,20 @@ def test_member_who_was_blocked_can_report_the_sender(client, user):
     assert Report.objects.get().message_snapshot[0]["body"] == "I know where you live"
 
 
+def test_blocked_member_does_not_learn_the_blockers_new_name(client, user):
+    blocker = UserFactory(display_name="Old name")
+    create_message(user, blocker)
+    BlockFactory(blocker=blocker, blocked=user)
+    blocker.display_name = "New name"
+    blocker.save()
+
+    [candidate] = client.get("/reports/candidates").json()["results"]
+    case = post_report(client, reportedUserId=blocker.id).json()
+
+    assert (candidate["displayName"], case["reportedName"]) == ("Old name", "Old name")
+    assert Report.objects.get().reported_name == "New name"
+
+
 def test_snapshot_has_only_the_pairs_newest_messages_in_order(user):
     sender = UserFactory()
     create_active_conversation(sender, user)
