@@ -1,13 +1,14 @@
 from typing import Any
 
 from django.contrib.admin import display
-from django.db.models import Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.http import HttpRequest
 
 from nearish.accounts.models import User, UserStatus
 from nearish.moderation.console import forms
 from nearish.moderation.console.base import ChipFilter, ModeratorRequest, ReviewAdmin, format_label
 from nearish.moderation.console.history import build_history_context
+from nearish.moderation.models import Report
 
 
 class StatusFilter(ChipFilter):
@@ -30,7 +31,9 @@ class MemberAdmin(ReviewAdmin):
     form_classes = (forms.RemovePhotoForm, forms.ReinstateMemberForm)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[User]:
-        return User.objects.filter(is_staff=False)
+        """A deleted account is retained only as evidence, so it needs a report to be shown."""
+        is_reported = Exists(Report.objects.filter(reported_user=OuterRef("id")))
+        return User.objects.filter(Q(deleted_at=None) | is_reported, is_staff=False)
 
     def get_review_context(self, subject: User) -> dict[str, Any]:
         return build_history_context(subject.email_hash)

@@ -2,6 +2,7 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from nearish.accounts.services.lifecycle import delete_account
 from nearish.accounts.tests.factories import UserFactory, create_user_with_photos
 from nearish.chat.tests.factories import create_message
 from nearish.moderation.console.site import console as console_site
@@ -10,11 +11,16 @@ from nearish.moderation.tests.factories import file_report
 from nearish.moderation.tests.helpers import QUEUE_URL, decide, get_page_url, submit_form
 from nearish.uploads.tests.factories import create_upload_id
 
+MEMBERS_URL = "/console/accounts/user/"
 MARKUP = "<i>Ana</i>"
 
 
+def list_rows(console, url, **parameters):
+    return list(console.get(url, parameters).context["cl"].result_list)
+
+
 def list_queue(console, **parameters):
-    return list(console.get(QUEUE_URL, parameters).context["cl"].result_list)
+    return list_rows(console, QUEUE_URL, **parameters)
 
 
 def count_queries(console, url):
@@ -114,7 +120,7 @@ def test_members_text_stays_text_on_every_page(console):
     urls = [
         *map(get_page_url, (report, member, verification)),
         f"{QUEUE_URL}?queue=all",
-        "/console/accounts/user/",
+        MEMBERS_URL,
         "/console/moderation/auditentry/",
         "/console/moderation/verificationrequest/",
     ]
@@ -138,7 +144,16 @@ def test_console_registers_no_location_contact_or_chat_model():
 
 @pytest.mark.parametrize("lookup", ["presence__lat__gt=0", "presence__isnull=0", "hidden=1"])
 def test_query_string_cannot_filter_by_private_data(console, lookup):
-    assert console.get(f"/console/accounts/user/?{lookup}").status_code == 400
+    assert console.get(f"{MEMBERS_URL}?{lookup}").status_code == 400
+
+
+def test_deleted_account_is_listed_only_if_it_was_reported(console):
+    reported, reporter = UserFactory.create_batch(2)
+    file_report(reported, reporter=reporter)
+    for member in (reported, reporter):
+        delete_account(user=member)
+
+    assert list_rows(console, MEMBERS_URL) == [reported]
 
 
 def test_unattached_upload_is_not_served(console, user):

@@ -15,7 +15,7 @@
         {% endif %}
         <p class="muted small">
           Filed {{ original.created_at|date:"j M Y, H:i" }} UTC by
-          {% if original.reporter %}
+          {% if original.reporter and not original.reporter.deleted_at %}
             <a class="link" href="{% url 'admin:accounts_user_change' original.reporter_id %}">{{ original.reporter }}</a>,
             who has filed {{ filed_count }} report{{ filed_count|pluralize }} ({{ dismissed_count }} dismissed).
           {% else %}
