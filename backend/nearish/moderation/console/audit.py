@@ -30,7 +30,12 @@ class AuditEntryAdmin(ListAdmin):
     list_display_links = None
     list_filter = (ActionFilter,)
     ordering = ("-created_at",)
-    search_fields = ("report__case_id", "moderator__display_name", "member__display_name", "note")
+    search_fields = (
+        "report__case_id",
+        "moderator__display_name__unaccent",
+        "member__display_name__unaccent",
+        "note__unaccent",
+    )
     search_help_text = "Case ID, moderator, member or note"
     empty_message = "No decisions match."
 

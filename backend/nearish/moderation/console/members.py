@@ -24,7 +24,7 @@ class MemberAdmin(ReviewAdmin):
     list_display = ("format_name", "email", "format_status", "verification_status", "format_joined")
     list_filter = (StatusFilter,)
     ordering = ("-created_at",)
-    search_fields = ("=email", "display_name")
+    search_fields = ("=email", "display_name__unaccent")
     search_help_text = "Whole email address or name"
     empty_message = "No members match."
     review_template = "console/member.html"

@@ -62,7 +62,7 @@ class ReportAdmin(ReviewAdmin):
         "format_state",
     )
     list_filter = (QueueFilter, CategoryFilter)
-    search_fields = ("case_id", "reported_name")
+    search_fields = ("case_id", "reported_name__unaccent")
     search_help_text = "Case ID or reported name"
     empty_message = "No reports here."
     review_template = "console/report.html"

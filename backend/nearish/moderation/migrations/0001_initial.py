@@ -4,6 +4,7 @@ import django.utils.timezone
 import nearish.moderation.models
 import uuid
 from django.conf import settings
+from django.contrib.postgres.operations import UnaccentExtension
 from django.db import migrations, models
 
 
@@ -16,6 +17,8 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        # For the console's name search.
+        UnaccentExtension(),
         migrations.CreateModel(
             name='MemberWarning',
             fields=[

@@ -11,6 +11,7 @@ from nearish.moderation.tests.factories import file_report
 from nearish.moderation.tests.helpers import QUEUE_URL, decide, get_page_url, submit_form
 from nearish.uploads.tests.factories import create_upload_id
 
+AUDIT_LOG_URL = "/console/moderation/auditentry/"
 MEMBERS_URL = "/console/accounts/user/"
 MARKUP = "<i>Ana</i>"
 
@@ -58,6 +59,15 @@ def test_search_finds_a_closed_case_however_its_id_is_typed(console, separator):
     assert list_queue(console, q=f" {report.case_id.lower().replace('-', separator)}") == [report]
 
 
+@pytest.mark.parametrize("query", ["joao", "JOÃO", "Joa\u0303o"])
+@pytest.mark.parametrize("url", [QUEUE_URL, MEMBERS_URL, AUDIT_LOG_URL])
+def test_name_search_ignores_case_and_accents(console, url, query):
+    for name in ("João", "Joana"):
+        submit_form(console, file_report(UserFactory(display_name=name)), "take")
+
+    assert len(list_rows(console, url, q=query)) == 1
+
+
 def test_queue_counts_earlier_reports_against_the_same_member(console, user):
     for reported_user in (user, None, user, None, UserFactory(), user):
         file_report(reported_user)
@@ -85,7 +95,7 @@ def test_closing_a_case_returns_to_the_filtered_queue(console):
     assert response.url == f"{QUEUE_URL}?category=harassment"
 
 
-@pytest.mark.parametrize("url", [QUEUE_URL, "/console/moderation/auditentry/"])
+@pytest.mark.parametrize("url", [QUEUE_URL, AUDIT_LOG_URL])
 def test_list_query_count_is_constant(console, user, url):
     submit_form(console, file_report(user), "take")
     expected = count_queries(console, url)
@@ -121,7 +131,7 @@ def test_members_text_stays_text_on_every_page(console):
         *map(get_page_url, (report, member, verification)),
         f"{QUEUE_URL}?queue=all",
         MEMBERS_URL,
-        "/console/moderation/auditentry/",
+        AUDIT_LOG_URL,
         "/console/moderation/verificationrequest/",
     ]
 
