@@ -184,6 +184,28 @@ test('the sheet scrolls through every page of a crowd', async ({
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });
 
+test('the sheet opens with a drag and closes with the back button', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  await createMember('Bruno');
+  const phone = await openPhone(ana);
+  const { page } = phone;
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await phone.restartApp();
+  const messageButton = page.getByRole('button', { name: 'Message Bruno' });
+
+  await page.getByText('1 person nearby').hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 400, { steps: 20 });
+  await page.mouse.up();
+  await expect(messageButton).toBeInViewport();
+
+  await phone.pressBack();
+  await expect(messageButton).toBeHidden();
+});
+
 test('filters narrow the map, survive a restart, and can be cleared', async ({
   createMember,
   openPhone,

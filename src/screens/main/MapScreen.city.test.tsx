@@ -86,7 +86,7 @@ test('loading', async () => {
 });
 
 test.each([
-  [NO_FILTERS, 'No one in Recife right now'],
+  [NO_FILTERS, 'No one here right now'],
   [{ ...NO_FILTERS, minAge: 40 }, 'No one here matches your filters'],
 ])('empty with %j', async (filters, expectedTitle) => {
   serveMemberList(MEMBERS_PATH, []);

@@ -120,6 +120,19 @@ describe('geofences', () => {
     expect(screen.getByText(/you’re not on anyone’s map/)).toBeOnTheScreen();
   });
 
+  test('reports a geofence that was just added before going visible', async () => {
+    const { account } = await renderMap({ hidden: true });
+    await act(() =>
+      account.getService(createGeofenceStore).add('Home', START_POSITION),
+    );
+
+    await toggleHidden();
+
+    expect(
+      server.history.put.slice(-2).map(({ data }) => JSON.parse(data)),
+    ).toMatchObject([{ insideGeofence: true }, { hidden: false }]);
+  });
+
   test('a new device says why the member is hidden', async () => {
     await renderMap({ hidden: true, usesGeofences: true });
 

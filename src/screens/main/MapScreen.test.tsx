@@ -147,7 +147,7 @@ describe('refreshing', () => {
     expect(getListRequests()).toHaveLength(1);
   });
 
-  test('pauses in the background', async () => {
+  test('pauses in the background, and resumes at once', async () => {
     const { device } = await renderMap();
     act(() => device.update({ isForeground: false }));
     server.resetHistory();
@@ -155,6 +155,8 @@ describe('refreshing', () => {
     await advanceSeconds(40);
 
     expect(getListRequests()).toHaveLength(0);
+    await act(async () => device.update({ isForeground: true }));
+    expect(getListRequests()).toHaveLength(1);
   });
 
   test('follows a reported move without waiting for the interval', async () => {

@@ -113,7 +113,7 @@ function EmptyGrid({ city, list }: { city: City; list: MemberList }) {
   ) : (
     <EmptyState
       icon={Building2}
-      title={`No one in ${city.name} right now`}
+      title="No one here right now"
       message="People appear here while they’re in town and visible."
       action={{
         label: 'Try another city',

@@ -17,7 +17,7 @@ function ListCaption({ icon, text }: { icon: IconComponent; text: string }) {
       <Text
         variant="caption"
         color="textSecondary"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         style={styles.captionText}
       >
         {text}

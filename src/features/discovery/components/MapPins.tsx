@@ -9,7 +9,7 @@ import Animated, {
 
 import type { NearbyEntry } from '../../../api/discovery';
 import { Icon } from '../../../components/Icon';
-import { PhotoPin } from '../../../components/MapMarkers';
+import { PhotoPin, PIN_SIZE } from '../../../components/MapMarkers';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatCount } from '../../../lib/text';
@@ -40,8 +40,8 @@ export const MemberPin = memo(function MemberPinView({
   const styles = useStyles();
   const scale = useSharedValue(0);
   useEffect(() => {
-    scale.set(withTiming(1, { duration: motionDurationMs.fast }));
-  }, [scale]);
+    scale.set(withTiming(size / PIN_SIZE, { duration: motionDurationMs.fast }));
+  }, [scale, size]);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
   }));
@@ -49,13 +49,12 @@ export const MemberPin = memo(function MemberPinView({
     <Touchable
       aria-label={describeEntry(entry, 'on the map')}
       onPress={() => onPress(entry)}
-      style={styles.pin}
+      style={[styles.pin, { width: size, height: size }]}
     >
       <Animated.View style={[scaleStyle, isOutdated && OUTDATED_PHOTO_STYLE]}>
         <PhotoPin
           source={{ uri: entry.thumbUrl }}
           isVerified={entry.verified}
-          size={size}
         />
       </Animated.View>
     </Touchable>

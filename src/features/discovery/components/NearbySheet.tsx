@@ -27,7 +27,7 @@ import { NextPageFooter } from './ListStatus';
 import { NearbyRow, NearbyStrip } from './NearbyRows';
 import { NearbySheetHeader } from './NearbySheetHeader';
 
-const HANDLE_HEIGHT = 16;
+const HANDLE_HEIGHT = 20;
 /** The part of the way to the half stop over which the rows replace the strip. */
 const CROSSFADE_END_INDEX = 0.4;
 /** On a shorter window the strip would take a third of the circle's height. */

@@ -8,6 +8,7 @@ import { runDetached } from '../../../lib/logError';
 import { useGeofencePrompts } from '../../geofences/hooks/useGeofencePrompts';
 import { useGeofences } from '../../geofences/hooks/useGeofences';
 import { createGeofenceStore } from '../../geofences/lib/GeofenceStore';
+import { createPresenceReporter } from '../lib/PresenceReporter';
 
 const HIDDEN_MUTATION_KEY = ['discovery', 'hidden'];
 
@@ -32,8 +33,10 @@ export function useHiddenMode(): HiddenMode {
   const { mutate } = useMutation({
     mutationKey: HIDDEN_MUTATION_KEY,
     mutationFn: async (shouldHide: boolean) => {
-      if (!shouldHide && areMissing) {
-        await account.getService(createGeofenceStore).setUse(false);
+      if (!shouldHide) {
+        await (areMissing
+          ? account.getService(createGeofenceStore).setUse(false)
+          : account.getService(createPresenceReporter).flushGeofenceEntry());
       }
       return updateHidden(account.http, shouldHide);
     },

@@ -23,7 +23,7 @@ export function useLocationAccessProblem(): LocationAccessProblem | null {
   }
 
   const reason =
-    'Nearish needs your location to find people within 300 m. No one ever sees where you are.';
+    'Your location finds people within 300 m. Your exact spot is never shown.';
   switch (status) {
     case 'granted':
       return null;
@@ -37,7 +37,7 @@ export function useLocationAccessProblem(): LocationAccessProblem | null {
       return {
         title: 'Turn on precise location',
         message:
-          'Approximate location can be kilometres off, too rough for 300 m. No one ever sees where you are.',
+          'Approximate location is too rough for 300 m. Your exact spot is never shown.',
         action: {
           label: 'Use precise location',
           onPress: () =>

@@ -95,6 +95,20 @@ export class PresenceReporter {
     this.reportIfDue();
   }
 
+  /**
+   * Sends an unreported geofence entry without waiting for the throttle.
+   * Going visible before it would expose the presence that the server holds.
+   */
+  async flushGeofenceEntry(): Promise<void> {
+    const report = this.buildReport();
+    if (
+      report?.insideGeofence &&
+      !this.store.getState().report?.insideGeofence
+    ) {
+      await this.sendReport(report);
+    }
+  }
+
   /** The current fix, if it is recent and precise. */
   getUsableFix(): LocationFix | null {
     return this.getFixStatus() === 'usable' ? this.fix : null;
@@ -166,34 +180,32 @@ export class PresenceReporter {
     this.reportIfDue();
   }
 
-  private reportIfDue(): void {
+  /** Null without a usable fix, or before the geofences have loaded. */
+  private buildReport(): PresenceReport | null {
     const fix = this.getUsableFix();
     const geofenceState = this.geofenceStore.store.getState();
-    const canSend =
-      !this.isRequestPending &&
-      this.throttleTimer === null &&
-      this.account.gateways.connectivity.isOnline();
-    if (!fix || geofenceState.status !== 'loaded' || !canSend) {
-      return;
+    if (!fix || geofenceState.status !== 'loaded') {
+      return null;
     }
     // Geofences on another device could be anywhere, so every position counts.
     const insideGeofence =
       areGeofencesMissing(geofenceState, this.account.me.get().usesGeofences) ||
       findContainingGeofence(geofenceState.geofences, fix) !== undefined;
-    const { report } = this.store.getState();
-    const sentAt = Date.now();
-    const isDue =
-      !report ||
-      report.insideGeofence !== insideGeofence ||
-      Math.abs(sentAt - report.sentAt) >= REPORT_INTERVAL_MS ||
-      hasMoved(report.position, fix, REPORT_DISTANCE_METERS);
-    if (isDue) {
-      const position = { lat: fix.lat, lon: fix.lon };
-      void this.sendReport({ position, insideGeofence, sentAt });
+    const position = { lat: fix.lat, lon: fix.lon };
+    return { position, insideGeofence, sentAt: Date.now() };
+  }
+
+  private reportIfDue(): void {
+    const report = this.buildReport();
+    const canSend =
+      !this.isRequestPending &&
+      this.throttleTimer === null &&
+      this.account.gateways.connectivity.isOnline();
+    if (report && canSend && isDue(report, this.store.getState().report)) {
+      this.sendReport(report).catch(error => this.handleFailure(error));
     }
   }
 
-  /** Never rejects: a failure goes to `error`, and the report stays due. */
   private async sendReport(report: PresenceReport): Promise<void> {
     const { position, insideGeofence } = report;
     this.isRequestPending = true;
@@ -214,14 +226,17 @@ export class PresenceReporter {
           moveCount: isMove ? moveCount + 1 : moveCount,
         };
       });
-    } catch (error) {
-      this.store.setState({ error });
-      if (error instanceof ApiError && error.retryAfterSeconds) {
-        const retryAfterMs = error.retryAfterSeconds * SECOND_MS;
-        this.throttle(Math.max(retryAfterMs, MIN_REQUEST_INTERVAL_MS));
-      }
     } finally {
       this.isRequestPending = false;
+    }
+  }
+
+  /** The report stays due, so it is repeated when the throttle ends. */
+  private handleFailure(error: unknown): void {
+    this.store.setState({ error });
+    if (error instanceof ApiError && error.retryAfterSeconds) {
+      const retryAfterMs = error.retryAfterSeconds * SECOND_MS;
+      this.throttle(Math.max(retryAfterMs, MIN_REQUEST_INTERVAL_MS));
     }
   }
 
@@ -237,6 +252,18 @@ export class PresenceReporter {
     clearTimeout(this.throttleTimer ?? undefined);
     this.throttleTimer = null;
   }
+}
+
+function isDue(
+  report: PresenceReport,
+  previous: PresenceReport | null,
+): boolean {
+  return (
+    !previous ||
+    previous.insideGeofence !== report.insideGeofence ||
+    Math.abs(report.sentAt - previous.sentAt) >= REPORT_INTERVAL_MS ||
+    hasMoved(previous.position, report.position, REPORT_DISTANCE_METERS)
+  );
 }
 
 function hasMoved(

@@ -2,9 +2,9 @@ import { PIN_SIZE } from '../../../components/MapMarkers';
 import { createRandomPoints, type Point } from '../../../lib/randomPoint';
 
 export const MAX_PIN_COUNT = 20;
-const MIN_PIN_SIZE = 34;
-/** Clears the verified tick, which overhangs its pin. */
-const PIN_GAP = 9;
+const MIN_PIN_SIZE = 32;
+/** The least distance between pins, in pin sizes; clears the verified tick. */
+const PIN_SPACING = 1.19;
 const RIM_GAP = 3;
 const OWN_MARKER_RADIUS = 18;
 /** The "300 m" and "+N" labels, centred on the top and bottom of the rim. */
@@ -64,10 +64,10 @@ function createSlots(): Point[] {
 }
 
 /** The largest size at which all slots fit, within the allowed sizes. */
-function getPinSize(radiusPoints: number): number {
+function getCrowdPinSize(radiusPoints: number): number {
   const fittingSize =
-    (SLOT_SPACING * (radiusPoints - RIM_GAP) - PIN_GAP) /
-    (1 + SLOT_SPACING / 2);
+    (SLOT_SPACING * (radiusPoints - RIM_GAP)) /
+    (PIN_SPACING + SLOT_SPACING / 2);
   return Math.min(PIN_SIZE, Math.max(MIN_PIN_SIZE, Math.floor(fittingSize)));
 }
 
@@ -103,36 +103,60 @@ export interface PinLayout {
   offsets: Map<string, Point>;
 }
 
-/**
- * Fits `slots` into a circle of `radiusPoints`. A pin that would overlap an
- * earlier pin or a label is left out, so a new member never displaces a pin.
- */
-export function layOutPins(
-  slots: Map<string, Point>,
+/** Leaves out a pin that would overlap an earlier pin, a label or the rim. */
+function selectClearOffsets(
+  offsets: Map<string, Point>,
   radiusPoints: number,
-): PinLayout {
-  const pinSize = getPinSize(radiusPoints);
+  pinSize: number,
+): Map<string, Point> {
   const pinRadius = pinSize / 2;
-  const scale = (radiusPoints - pinRadius - RIM_GAP) / radiusPoints;
-  const offsets = new Map<string, Point>();
-
-  for (const [userId, slot] of slots) {
-    const offset = { x: slot.x * scale, y: slot.y * scale };
+  const selected = new Map<string, Point>();
+  for (const [userId, offset] of offsets) {
     const x = Math.abs(offset.x) * radiusPoints;
     const y = Math.abs(offset.y) * radiusPoints;
+    const centerDistance = Math.hypot(x, y);
     const labelDistance = Math.hypot(
       Math.max(0, x - RIM_LABEL.halfWidth),
       Math.max(0, radiusPoints - RIM_LABEL.halfHeight - y),
     );
     const isClear =
-      Math.hypot(x, y) >= OWN_MARKER_RADIUS + pinRadius &&
+      centerDistance >= OWN_MARKER_RADIUS + pinRadius &&
+      centerDistance < radiusPoints - pinRadius &&
       labelDistance >= pinRadius &&
-      [...offsets.values()].every(
-        other => getDistance(other, offset) * radiusPoints >= pinSize + PIN_GAP,
+      [...selected.values()].every(
+        other =>
+          getDistance(other, offset) * radiusPoints >= pinSize * PIN_SPACING,
       );
     if (isClear) {
-      offsets.set(userId, offset);
+      selected.set(userId, offset);
     }
+  }
+  return selected;
+}
+
+/**
+ * Fits `slots` into a circle of `radiusPoints`, with pins as large as their
+ * neighbours allow. A new member never moves or displaces an earlier pin.
+ */
+export function layOutPins(
+  slots: Map<string, Point>,
+  radiusPoints: number,
+): PinLayout {
+  const crowdPinSize = getCrowdPinSize(radiusPoints);
+  const scale = (radiusPoints - crowdPinSize / 2 - RIM_GAP) / radiusPoints;
+  const scaledSlots = new Map(
+    [...slots].map(([userId, { x, y }]) => [
+      userId,
+      { x: x * scale, y: y * scale },
+    ]),
+  );
+  const offsets = selectClearOffsets(scaledSlots, radiusPoints, crowdPinSize);
+
+  let pinSize = PIN_SIZE;
+  while (
+    selectClearOffsets(offsets, radiusPoints, pinSize).size < offsets.size
+  ) {
+    pinSize -= 1;
   }
   return { pinSize, offsets };
 }
