@@ -10,6 +10,7 @@ from django.utils import timezone
 from nearish.accounts import signals
 from nearish.accounts.models import EmailRestriction, User, UserStatus
 from nearish.accounts.selectors import get_restriction, select_current_accounts
+from nearish.accounts.services.locks import lock_user
 from nearish.core.realtime import RevocationReason, revoke_sockets
 from nearish.uploads.files import publish_photos, withdraw_photos
 from nearish.uploads.services import discard_uploads
@@ -48,7 +49,7 @@ def lift_restriction(*, email_hash: str, status: UserStatus = UserStatus.BANNED)
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     """Hide the account and free its address now; `purge_account` erases the rest later."""
-    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+    lock_user(user)
     user.email = None
     user.deleted_at = timezone.now()
     user.set_unusable_password()

@@ -7,18 +7,12 @@ from django.utils import timezone
 
 from nearish.accounts.age import MAXIMUM_AGE, MINIMUM_AGE, calculate_age
 from nearish.accounts.models import User, UserStatus, VerificationStatus
-from nearish.accounts.permissions import require_eligibility
 from nearish.accounts.services.lifecycle import restrict_email
+from nearish.accounts.services.locks import lock_eligible_user
 from nearish.core.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
 from nearish.core.text import fold_text
 from nearish.uploads.models import UploadPurpose
 from nearish.uploads.services import attach_uploads, discard_uploads
-
-
-def lock_eligible_user(user: User) -> None:
-    """Lock and reload `user`, so that a concurrent ban or deletion is not overwritten."""
-    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
-    require_eligibility(user)
 
 
 def set_birth_date(*, user: User, birth_date: date, time_zone: ZoneInfo) -> None:

@@ -8,6 +8,7 @@ from django.utils import timezone
 from nearish.accounts.models import User, UserStatus
 from nearish.accounts.selectors import list_restrictions, select_current_accounts
 from nearish.accounts.services.lifecycle import lift_restriction, restrict_email
+from nearish.accounts.services.locks import lock_user
 from nearish.accounts.services.profiles import set_photos
 from nearish.moderation.events import emit_account_update
 from nearish.moderation.models import QUEUE_ORDER, AuditAction, Report, ReportState, WarningKind
@@ -111,7 +112,7 @@ def reinstate_member(*, moderator: User, member: User, status: UserStatus, note:
 
 @transaction.atomic
 def remove_photo(*, moderator: User, member: User, photo_id: UUID, note: str) -> None:
-    member.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+    lock_user(member)
     if photo_id not in member.photo_ids:
         raise DecisionError("That photo is no longer on the profile.")
     set_photos(user=member, photo_ids=[other for other in member.photo_ids if other != photo_id])

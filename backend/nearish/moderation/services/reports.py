@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import transaction
 
 from nearish.accounts.models import User
-from nearish.accounts.services.profiles import lock_eligible_user
+from nearish.accounts.services.locks import lock_eligible_user
 from nearish.chat.models import Message
 from nearish.core.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
 from nearish.core.rate_limits import RateLimit

@@ -4,7 +4,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from nearish.accounts.models import User, VerificationStatus
-from nearish.accounts.services.profiles import lock_eligible_user, set_verification_status
+from nearish.accounts.services.locks import lock_eligible_user, lock_user
+from nearish.accounts.services.profiles import set_verification_status
 from nearish.core.errors import ApiError, ErrorCode
 from nearish.moderation.events import emit_account_update
 from nearish.moderation.models import AuditAction, VerificationRequest, VerificationState
@@ -40,7 +41,8 @@ def review_verification(
     note: str,
 ) -> None:
     """Decide on the photos that the moderator saw (`shown_photo_ids`), and delete the selfie."""
-    user = User.objects.select_for_update(no_key=True).get(id=verification.user_id)
+    user = verification.user
+    lock_user(user)
     if is_approved and set(user.photo_ids) != set(shown_photo_ids):
         raise DecisionError("The member has just changed their photos. Compare the new ones.")
     pending = user.verification_requests.filter(id=verification.id, state=VerificationState.PENDING)
