@@ -1,4 +1,11 @@
-import { expect, findRows, sendMessage, test, type Phone } from './support';
+import {
+  expect,
+  findRows,
+  sendMessage,
+  test,
+  type Member,
+  type Phone,
+} from './support';
 import {
   getBubble,
   getChatRow,
@@ -9,8 +16,19 @@ import {
   typeAndSend,
 } from './support/chat';
 
+/** The line with the time and ticks, below a bubble. */
+const STATUS_HEIGHT = 24;
+
 function getButton({ page }: Phone, name: string) {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** An active conversation that ends with "Message 1" to "Message `count`" from `peer`. */
+async function createHistory(member: Member, peer: Member, count: number) {
+  await startConversation(member, peer);
+  for (let number = 1; number <= count; number++) {
+    await sendMessage(peer, member, `Message ${number}`);
+  }
 }
 
 test('acceptance check 4: request limit', async ({
@@ -129,10 +147,7 @@ test('pages history upward without moving the visible messages', async ({
 }) => {
   const ana = await createMember('Ana');
   const bruno = await createMember('Bruno');
-  await startConversation(ana, bruno);
-  for (let number = 1; number <= 80; number++) {
-    await sendMessage(bruno, ana, `Message ${number}`);
-  }
+  await createHistory(ana, bruno, 80);
   const phone = await openPhone(ana);
   const { page } = phone;
   const olderPageRoute = new Promise<{ continue(): Promise<void> }>(resolve =>
@@ -156,6 +171,39 @@ test('pages history upward without moving the visible messages', async ({
   await expect(getBubble(phone, 'Message 30')).toBeAttached();
   await expect.poll(() => anchor.boundingBox()).toEqual(boxBefore);
   await scrollUpTo('Hello!');
+});
+
+test('keeps the newest message above the composer', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const bruno = await createMember('Bruno');
+  await createHistory(ana, bruno, 30);
+  const phone = await openPhone(ana);
+  await openChat(phone, 'Bruno');
+  async function expectAboveComposer(body: string) {
+    await expect(async () => {
+      const bubble = (await getBubble(phone, body).boundingBox())!;
+      const input = (await getMessageInput(phone).boundingBox())!;
+      expect(input.y - bubble.y - bubble.height).toBeGreaterThan(STATUS_HEIGHT);
+    }).toPass({ timeout: 10_000 });
+  }
+  await expectAboveComposer('Message 30');
+
+  const longBody = 'A long story. '.repeat(20).trim();
+  await sendMessage(bruno, ana, longBody);
+  await expectAboveComposer(longBody);
+
+  await typeAndSend(phone, 'Sent at the end');
+  await expectAboveComposer('Sent at the end');
+
+  await getBubble(phone, longBody).hover();
+  await phone.page.mouse.wheel(0, -900);
+  await expect(getButton(phone, 'Go to the latest message')).toBeVisible();
+  await phone.updateDevice({ isOnline: false });
+  await typeAndSend(phone, 'Sent from above');
+  await expectAboveComposer('Sent from above');
 });
 
 test('opens the thread of a pressed notification', async ({
@@ -198,8 +246,8 @@ test('shows another account on the same phone nothing of the first', async ({
     .getByRole('dialog')
     .getByRole('button', { name: /^Sign out/ })
     .click();
-  await phone.updateDevice({ isOnline: true });
   await page.getByRole('button', { name: /Sign in/ }).click();
+  await phone.updateDevice({ isOnline: true });
   await page.getByLabel('Email').fill(camila.email);
   await page.getByLabel('Password', { exact: true }).fill(camila.password);
   await getButton(phone, 'Sign in').click();

@@ -16,7 +16,8 @@ type RenderOptions = SignedInOptions & RouteOptions & { launch?: Launch };
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 5000 };
 const ROW_LAYOUT = { ...LIST_LAYOUT, height: 64 };
 const DESTINATIONS = ['Chat', 'ChatRequests', 'MemberProfile', 'Report'];
-const SETTLE_MS = 500;
+const FRAME_MS = 16;
+const SETTLE_FRAME_COUNT = 6;
 
 // The mocked scroll view has no native node, which Reanimated warns about.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
@@ -42,8 +43,10 @@ export async function runAndSettle(action?: () => unknown): Promise<void> {
     action?.();
     await advanceTime();
   });
-  layOutLists();
-  await act(() => advanceTime(SETTLE_MS));
+  for (let frame = 0; frame < SETTLE_FRAME_COUNT; frame++) {
+    layOutLists();
+    await act(() => advanceTime(FRAME_MS));
+  }
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {

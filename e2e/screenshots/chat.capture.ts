@@ -118,6 +118,11 @@ test('list and threads', async ({ createMember, openPhone }) => {
   await openChat(phone, 'Ana');
   await expect(getBubble(phone, 'I run past it every day!')).toBeVisible();
   await captureScreen(page, 'thread');
+  await getBubble(phone, 'I’ll grab a table outside').click({ delay: 800 });
+  await captureScreen(page, 'message-menu');
+  await page.getByRole('button', { name: 'Copy' }).click();
+  await expect(page.getByText('Copied')).toBeVisible();
+  await expect(page.getByText('Copied')).toBeHidden();
   await phone.updateDevice({ isOnline: false });
   await typeAndSend(phone, 'Ordering yours now');
   await getMessageInput(phone).fill('Flat white, right?');
@@ -141,6 +146,13 @@ test('empty, loading and failed', async ({ createMember, openPhone }) => {
   await phone.openTab('Chats');
   await expect(page.getByText('Couldn’t load your chats')).toBeVisible();
   await captureScreen(page, 'list-failed');
+  await phone.control('emitNotificationPress', {
+    screen: 'chat',
+    accountId: maya.id,
+    userId: bruno.id,
+  });
+  await expect(page.getByText('Couldn’t open this chat')).toBeVisible();
+  await captureScreen(page, 'thread-failed');
 
   await page.route(`${API_URL}/conversations`, () => {});
   await phone.updateDevice({ isOnline: true });
@@ -149,7 +161,9 @@ test('empty, loading and failed', async ({ createMember, openPhone }) => {
   await captureScreen(page, 'list-loading');
 
   await page.unrouteAll();
+  await phone.updateDevice({ isOnline: false });
   await startConversation(maya, bruno);
+  await phone.updateDevice({ isOnline: true });
   await phone.restartApp();
   await page.route(`${API_URL}/conversations/*/messages*`, () => {});
   await openChat(phone, 'Bruno');
@@ -188,6 +202,14 @@ test('first message and limits', async ({ createMember, openPhone }) => {
   await page.getByRole('button', { name: 'Not now' }).click();
   await expect(page.getByText('Not sent', { exact: true })).toBeVisible();
   await captureScreen(page, 'thread-request-limit');
+
+  await phone.restartApp();
+  await phone.openTab('Chats');
+  await expect(getChatRow(phone, LONG_NAME)).toBeVisible();
+  await captureScreen(page, 'list-not-sent');
+  await phone.openTab('Profile');
+  await page.getByRole('switch', { name: 'Requests' }).hover();
+  await captureScreen(page, 'notification-settings');
 });
 
 test('many requests and large text', async ({ createMember, openPhone }) => {

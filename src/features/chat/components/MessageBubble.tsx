@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDialogs } from '../../../components/DialogProvider';
 import { Text } from '../../../components/Text';
@@ -61,11 +61,11 @@ export function MessageBubble({ row, peerName }: MessageBubbleProps) {
         onLongPress={() => runDetached('Opening the message menu', openMenu())}
         style={[
           styles.bubble,
-          styles[status],
           isOwn ? styles.ownTail : styles.peerTail,
           !row.startsGroup && (isOwn ? styles.ownJoint : styles.peerJoint),
         ]}
       >
+        <View style={[StyleSheet.absoluteFill, styles[status]]} />
         <Text color={isDelivered ? 'onFill' : 'text'}>{body}</Text>
       </Touchable>
       {row.showsStatus && status !== 'refused' && (
@@ -95,6 +95,9 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xxs,
     borderRadius: radius.xl,
+    overflow: 'hidden',
+    // Hides the wallpaper behind a translucent fill.
+    backgroundColor: colors.background,
   },
   received: {
     backgroundColor:

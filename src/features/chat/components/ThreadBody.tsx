@@ -32,7 +32,7 @@ export function ThreadBody({ userId, thread, actions }: ThreadBodyProps) {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<LegendListRef>(null);
   const paddingBottom = insets.bottom + spacing.sm;
-  const [dockHeight, setDockHeight] = useState(paddingBottom + targetSize.lg);
+  const [dockHeight, setDockHeight] = useState<number>(targetSize.lg);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   const { participant, profile, mode } = thread;
   useMessageAnnouncement(thread.conversation);
@@ -66,7 +66,7 @@ export function ThreadBody({ userId, thread, actions }: ThreadBodyProps) {
             />
           ) : null
         }
-        bottomInset={dockHeight + spacing.sm}
+        bottomInset={dockHeight + paddingBottom + spacing.sm}
       />
       {thread.isIncomplete && (
         <Banner
@@ -88,22 +88,23 @@ export function ThreadBody({ userId, thread, actions }: ThreadBodyProps) {
             style={styles.latestButton}
           />
         )}
-        <View
-          onLayout={event => setDockHeight(event.nativeEvent.layout.height)}
-          style={[styles.dock, { paddingBottom }]}
-        >
+        <View style={[styles.dock, { paddingBottom }]}>
           <Fade
             color={colors.background}
             topOpacity={0}
             bottomOpacity={1}
             style={styles.fade}
           />
-          <ThreadDock
-            userId={userId}
-            thread={thread}
-            actions={actions}
-            onSent={scrollToLatest}
-          />
+          <View
+            onLayout={event => setDockHeight(event.nativeEvent.layout.height)}
+          >
+            <ThreadDock
+              userId={userId}
+              thread={thread}
+              actions={actions}
+              onSent={() => isScrolledAway && scrollToLatest()}
+            />
+          </View>
         </View>
       </KeyboardStickyView>
     </>
