@@ -1,4 +1,4 @@
-"""Who may call what. Each row aims a route or socket event at the resources of one owner."""
+"""Who may call what. Each row calls a route or socket event on the resources of one owner."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -49,51 +49,53 @@ ROUTES = {
     "GET /live/{token}": allow_everyone(),
     "GET /live/{token}/location": allow_everyone(),
     # These routes identify the caller by the body, so the anonymous caller has an unknown address.
-    "POST /auth/code": allow_everyone(lambda scene: {"email": scene.email}),
+    "POST /auth/code": allow_everyone(lambda scenario: {"email": scenario.email}),
     "POST /auth/register": Access(
-        lambda scene: scene.build_email_proof(),
+        lambda scenario: scenario.build_email_proof(),
         owner="email_taken",
         stranger="email_taken",
         blocked="email_taken",
         anonymous=OK,
     ),
     "POST /auth/login": Access(
-        lambda scene: {"email": scene.email, "password": PASSWORD},
+        lambda scenario: {"email": scenario.email, "password": PASSWORD},
         anonymous="invalid_credentials",
         ineligible=OK,
     ),
     "POST /auth/password-reset": Access(
-        lambda scene: scene.build_email_proof(), anonymous="account_not_found", ineligible=OK
+        lambda scenario: scenario.build_email_proof(), anonymous="account_not_found", ineligible=OK
     ),
-    "POST /auth/refresh": Access(lambda scene: {"refresh": scene.refresh_token}, ineligible=OK),
+    "POST /auth/refresh": Access(
+        lambda scenario: {"refresh": scenario.refresh_token}, ineligible=OK
+    ),
     "POST /auth/logout": allow_everyone(
-        lambda scene: {"refresh": scene.refresh_token}, banned=BANNED
+        lambda scenario: {"refresh": scenario.refresh_token}, banned=BANNED
     ),
     "GET /me": Access(ineligible=OK),
-    "DELETE /me": Access(lambda scene: {"password": PASSWORD}, ineligible=OK),
+    "DELETE /me": Access(lambda scenario: {"password": PASSWORD}, ineligible=OK),
     "GET /me/export": Access(),
     "PUT /me/birth-date": Access(
-        lambda scene: {"birthDate": scene.owner.birth_date, "timeZone": "UTC"}
+        lambda scenario: {"birthDate": scenario.owner.birth_date, "timeZone": "UTC"}
     ),
     "PUT /me/profile": allow_owner(
-        lambda scene: {
+        lambda scenario: {
             "displayName": "Ana",
             "bio": "",
             "interests": [],
-            "photoIds": scene.owner.photo_ids,
+            "photoIds": scenario.owner.photo_ids,
         },
         refusal="validation_error",
     ),
-    "PUT /me/hidden": Access(lambda scene: {"hidden": True}),
-    "PUT /me/geofences": Access(lambda scene: {"usesGeofences": True}),
-    "POST /uploads": Access(lambda scene: {"file": encode_image(), "purpose": "photo"}),
-    "PUT /presence": Access(lambda scene: {"lat": 10, "lon": 10}),
+    "PUT /me/hidden": Access(lambda scenario: {"hidden": True}),
+    "PUT /me/geofences": Access(lambda scenario: {"usesGeofences": True}),
+    "POST /uploads": Access(lambda scenario: {"file": encode_image(), "purpose": "photo"}),
+    "PUT /presence": Access(lambda scenario: {"lat": 10, "lon": 10}),
     "GET /nearby": Access(),
     "GET /cities": Access(),
     "GET /city/{city_id}/members": Access(),
     "GET /users/{peer_id}": Access(blocked=NOT_FOUND),
     "GET /blocks": Access(),
-    "POST /blocks": Access(lambda scene: {"userId": scene.ids["peer_id"]}),
+    "POST /blocks": Access(lambda scenario: {"userId": scenario.ids["peer_id"]}),
     "DELETE /blocks/{peer_id}": Access(),
     "GET /conversations": Access(),
     "GET /conversations/summary": Access(),
@@ -102,20 +104,20 @@ ROUTES = {
     "POST /conversations/{conversation_id}/ignore": allow_owner(),
     "GET /trusted-contacts": Access(),
     "POST /trusted-contacts": allow_owner(
-        lambda scene: build_contact(id=scene.ids["contact_id"]), refusal=CONFLICT
+        lambda scenario: build_contact(id=scenario.ids["contact_id"]), refusal=CONFLICT
     ),
     "DELETE /trusted-contacts/{contact_id}": Access(),
     "GET /shares": Access(),
     "POST /shares": allow_owner(
-        lambda scene: build_share(id=scene.ids["share_id"]), refusal=CONFLICT
+        lambda scenario: build_share(id=scenario.ids["share_id"]), refusal=CONFLICT
     ),
     "DELETE /shares/{share_id}": Access(),
-    "PUT /shares/{share_id}/location": allow_owner(lambda scene: build_fix()),
+    "PUT /shares/{share_id}/location": allow_owner(lambda scenario: build_fix()),
     "GET /reports": Access(),
     "POST /reports": Access(
-        lambda scene: {
+        lambda scenario: {
             "id": uuid4(),
-            "reportedUserId": scene.ids["peer_id"],
+            "reportedUserId": scenario.ids["peer_id"],
             "category": "other",
             "description": DESCRIPTION,
             "screenshotIds": [],
@@ -123,7 +125,7 @@ ROUTES = {
     ),
     "GET /reports/candidates": Access(),
     "POST /verification": allow_owner(
-        lambda scene: {"selfieId": create_upload_id(scene.owner, "selfie")},
+        lambda scenario: {"selfieId": create_upload_id(scenario.owner, "selfie")},
         refusal="validation_error",
     ),
     "GET /warnings": Access(),
@@ -132,17 +134,17 @@ ROUTES = {
 
 SOCKET_EVENTS = {
     "message:send": Access(
-        lambda scene: {
+        lambda scenario: {
             "clientId": str(uuid4()),
-            "recipientId": str(scene.ids["peer_id"]),
+            "recipientId": str(scenario.ids["peer_id"]),
             "body": "Hello",
         },
         blocked="recipient_unavailable",
     ),
     "message:read": allow_owner(
-        lambda scene: {
-            "conversationId": str(scene.ids["conversation_id"]),
-            "messageId": str(scene.ids["message_id"]),
+        lambda scenario: {
+            "conversationId": str(scenario.ids["conversation_id"]),
+            "messageId": str(scenario.ids["message_id"]),
         }
     ),
 }

@@ -32,7 +32,7 @@ PRIVATE_TEXT = "Only the owner may read this"
 SAMPLE_IDS = defaultdict(uuid4, city_id=1, photo=f"{uuid4()}.jpg")
 
 
-class Scene:
+class Scenario:
     """An owner with one of every resource, and a caller in `role`."""
 
     def __init__(self, role, create_client):
@@ -148,29 +148,29 @@ def test_table_lists_every_socket_event():
 @pytest.mark.parametrize("route", ROUTES)
 def test_route_access(create_client, time_machine, route, role):
     time_machine.move_to("2026-06-15 12:00Z", tick=False)
-    scene = Scene(role, create_client)
-    owner_data = scene.read_owner_data()
+    scenario = Scenario(role, create_client)
+    owner_data = scenario.read_owner_data()
 
-    response = scene.call_route(route)
+    response = scenario.call_route(route)
 
     outcome = OK if response.status_code < 300 else response.json()["code"]
     assert outcome == getattr(ROUTES[route], role)
-    if scene.is_other_member or role == "anonymous":
+    if scenario.is_other_member or role == "anonymous":
         assert PRIVATE_TEXT.encode() not in response.content
-        assert scene.owner.email.encode() not in response.content
-        scene.owner.refresh_from_db()
-        assert scene.read_owner_data() == owner_data
+        assert scenario.owner.email.encode() not in response.content
+        scenario.owner.refresh_from_db()
+        assert scenario.read_owner_data() == owner_data
 
 
 @pytest.mark.parametrize("role", ROLES)
 @pytest.mark.parametrize("event", SOCKET_EVENTS)
 def test_socket_event_access(connect_socket, create_client, event, role):
-    scene = Scene(role, create_client)
+    scenario = Scenario(role, create_client)
     access = SOCKET_EVENTS[event]
 
     try:
-        socket = connect_socket(auth={"token": scene.access_token})
-        outcome = socket.call(event, access.build_body(scene)).get("error", {}).get("code", OK)
+        socket = connect_socket(auth={"token": scenario.access_token})
+        outcome = socket.call(event, access.build_body(scenario)).get("error", {}).get("code", OK)
     except ConnectionRefusalError as refusal:
         outcome = refusal.code
 

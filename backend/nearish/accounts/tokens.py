@@ -46,7 +46,7 @@ def authenticate_refresh_token(raw_token: str) -> Credentials:
 def get_session_user(
     *, session_id: UUID, user_id: UUID | str, users: QuerySet[User] = ALL_USERS
 ) -> User:
-    """Return the user of a live session. Raises `not_authenticated` or `account_banned`."""
+    """Return the user of an existing session. Raises `not_authenticated` or `account_banned`."""
     # Iterating avoids the ORDER BY or LIMIT, and the queryset clone, of first() and get().
     for user in users.filter(sessions=session_id):
         if user.status != UserStatus.BANNED:

@@ -47,15 +47,15 @@ def send_code(*, email: str) -> None:
 @contextmanager
 def consume_code(*, email: str, code: str) -> Iterator[None]:
     """Run the block in a transaction that uses up `code`; if the block raises, it stays valid."""
-    live_codes = EmailCode.objects.filter(
+    unexpired_codes = EmailCode.objects.filter(
         email_hash=hash_email(email), expires_at__gt=timezone.now()
     )
     # Counted before the transaction starts, so that a failed attempt is not rolled back.
-    attempts_left = live_codes.filter(attempt_count__lt=MAX_ATTEMPTS)
-    if not attempts_left.update(attempt_count=F("attempt_count") + 1):
+    usable_codes = unexpired_codes.filter(attempt_count__lt=MAX_ATTEMPTS)
+    if not usable_codes.update(attempt_count=F("attempt_count") + 1):
         raise FieldError("verificationCode", FieldErrorCode.CODE_EXPIRED)
     with transaction.atomic():
-        deleted_count, _ = live_codes.filter(code_hash=_hash_code(email, code)).delete()
+        deleted_count, _ = unexpired_codes.filter(code_hash=_hash_code(email, code)).delete()
         if not deleted_count:
             raise FieldError("verificationCode", FieldErrorCode.CODE_INCORRECT)
         yield

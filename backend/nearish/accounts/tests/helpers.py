@@ -15,7 +15,7 @@ def submit_code(client, path, email, code=None, password=PASSWORD):
     return client.post(path, {"email": email, "verificationCode": code, "password": password})
 
 
-def register(client, email, **options):
+def register_account(client, email, **options):
     return submit_code(client, "/auth/register", email, **options)
 
 

@@ -8,11 +8,12 @@ from nearish.accounts.models import User, UserStatus
 from nearish.accounts.services.lifecycle import delete_account, lift_restriction, restrict_email
 from nearish.accounts.tasks import purge_deleted_accounts
 from nearish.accounts.tests.factories import PASSWORD, create_user_with_photos
-from nearish.accounts.tests.helpers import get_error, register, reset_password, sign_in
+from nearish.accounts.tests.helpers import get_error, register_account, reset_password, sign_in
 from nearish.chat.models import Message
 from nearish.chat.tests.factories import create_message
 from nearish.uploads.photo_urls import build_photo_url, build_thumbnail_url
 from nearish.uploads.tests.factories import create_upload_id
+from testing.concurrency import run_concurrently
 
 EMAIL = "ana@example.com"
 
@@ -24,68 +25,74 @@ def user():
     return create_user_with_photos(email=EMAIL)
 
 
-def ban(user):
+def ban_user(user):
     restrict_email(email_hash=user.email_hash, status=UserStatus.BANNED)
 
 
-def suspend(user):
+def suspend_user(user):
     restrict_email(email_hash=user.email_hash, status=UserStatus.INELIGIBLE)
 
 
-def delete(user):
+def delete_user(user):
     delete_account(user=user)
 
 
-def purge_after(days):
+def run_purge_after(days):
     with time_machine.travel(timedelta(days=days)):
         purge_deleted_accounts()
 
 
-@pytest.mark.parametrize("deactivate", [ban, suspend, delete])
-def test_deactivation_ends_every_photo_url(anonymous_client, user, deactivate):
+@pytest.mark.parametrize("deactivate_user", [ban_user, suspend_user, delete_user])
+def test_deactivation_ends_every_photo_url(anonymous_client, user, deactivate_user):
     photo_ids = [*user.photo_ids, create_upload_id(user)]
 
-    deactivate(user)
+    deactivate_user(user)
 
-    urls = [build(id_) for build in (build_photo_url, build_thumbnail_url) for id_ in photo_ids]
+    urls = [
+        build_url(id_) for build_url in (build_photo_url, build_thumbnail_url) for id_ in photo_ids
+    ]
     assert {anonymous_client.get(url).status_code for url in urls} == {404}
 
 
 @pytest.mark.parametrize(
-    ("deactivate", "expected"),
-    [(ban, "account_banned"), (suspend, "account_ineligible"), (delete, "session_ended")],
+    ("deactivate_user", "expected"),
+    [
+        (ban_user, "account_banned"),
+        (suspend_user, "account_ineligible"),
+        (delete_user, "session_ended"),
+    ],
 )
-def test_deactivation_closes_sockets(connect_socket, user, deactivate, expected):
+def test_deactivation_closes_sockets(connect_socket, user, deactivate_user, expected):
     socket = connect_socket(user)
 
-    deactivate(user)
+    deactivate_user(user)
 
     assert socket.wait_for_event("session:revoked") == {"code": expected}
     socket.wait_for_disconnect()
 
 
 def test_ban_is_revealed_only_after_the_password(anonymous_client, user):
-    ban(user)
+    ban_user(user)
 
     assert get_error(sign_in(anonymous_client, EMAIL, "wrong")) == (400, "invalid_credentials")
     assert get_error(sign_in(anonymous_client, EMAIL)) == (403, "account_banned")
 
 
 def test_password_reset_does_not_evade_a_ban(anonymous_client, user):
-    ban(user)
+    ban_user(user)
 
     assert get_error(reset_password(anonymous_client, EMAIL)) == (403, "account_banned")
 
 
 def test_suspension_does_not_weaken_a_ban(client, user):
-    ban(user)
-    suspend(user)
+    ban_user(user)
+    suspend_user(user)
 
     assert get_error(client.get("/me")) == (403, "account_banned")
 
 
 def test_reversal_restores_the_account_hidden_and_signed_out(anonymous_client, client, user):
-    ban(user)
+    ban_user(user)
 
     lift_restriction(email_hash=user.email_hash, status=UserStatus.BANNED)
 
@@ -110,61 +117,71 @@ def test_deletion_ends_sessions_and_sign_in(anonymous_client, client):
 
 
 def test_deleted_address_can_register_again(anonymous_client, user):
-    delete(user)
+    delete_user(user)
 
-    assert register(anonymous_client, EMAIL).status_code == 201
+    assert register_account(anonymous_client, EMAIL).status_code == 201
 
 
 @pytest.mark.parametrize(
-    ("restrict", "expected"), [(ban, "account_banned"), (suspend, "account_ineligible")]
+    ("restrict_user", "expected"),
+    [(ban_user, "account_banned"), (suspend_user, "account_ineligible")],
 )
 def test_restricted_address_cannot_register_after_the_purge(
-    anonymous_client, user, restrict, expected
+    anonymous_client, user, restrict_user, expected
 ):
-    restrict(user)
-    delete(user)
-    purge_after(29)
+    restrict_user(user)
+    delete_user(user)
+    run_purge_after(29)
 
-    assert get_error(register(anonymous_client, EMAIL)) == (403, expected)
+    assert get_error(register_account(anonymous_client, EMAIL)) == (403, expected)
 
 
 def test_ban_reaches_an_account_created_after_a_secret_key_change(anonymous_client, user, settings):
-    delete(user)
+    delete_user(user)
     settings.SECRET_KEY = settings.SECRET_KEY[::-1]
-    register(anonymous_client, EMAIL)
+    register_account(anonymous_client, EMAIL)
 
-    ban(user)
+    ban_user(user)
 
     assert get_error(sign_in(anonymous_client, EMAIL)) == (403, "account_banned")
 
 
-def test_ban_of_a_deleted_account_reaches_its_successor(anonymous_client, user):
-    delete(user)
-    register(anonymous_client, EMAIL)
+def test_ban_of_a_deleted_account_reaches_a_new_account_with_its_address(anonymous_client, user):
+    delete_user(user)
+    register_account(anonymous_client, EMAIL)
 
-    ban(user)
+    ban_user(user)
 
     assert get_error(sign_in(anonymous_client, EMAIL)) == (403, "account_banned")
 
 
 def test_deleted_account_is_retained_for_28_days(user):
-    delete(user)
+    delete_user(user)
 
-    purge_after(27)
+    run_purge_after(27)
 
     assert User.objects.filter(id=user.id).exists()
 
 
-def test_purge_erases_the_account_its_messages_and_files_and_can_repeat(user, settings):
+def test_purge_erases_the_account_its_messages_and_files(user, settings):
     create_message(user)
-    delete(user)
+    delete_user(user)
 
-    purge_after(29)
-    purge_after(29)
+    run_purge_after(29)
 
     assert not User.objects.filter(id=user.id).exists()
     assert not Message.objects.exists()
     assert list(Path(settings.MEDIA_ROOT).rglob("*.jpg")) == []
+
+
+def test_overlapping_purges_both_succeed(user):
+    create_message(user)
+    delete_user(user)
+
+    with time_machine.travel(timedelta(days=29)):
+        run_concurrently(purge_deleted_accounts, purge_deleted_accounts)
+
+    assert not User.objects.filter(id=user.id).exists()
 
 
 def test_export_has_a_section_from_every_app(client, user):

@@ -10,7 +10,7 @@ from nearish.accounts.models import EmailCode, User
 from nearish.accounts.tests.helpers import (
     get_error,
     get_me,
-    register,
+    register_account,
     request_code,
     reset_password,
     sign_in,
@@ -25,7 +25,7 @@ def build_wrong_code(code):
 
 
 def test_new_account_is_hidden_and_has_no_profile(anonymous_client):
-    response = register(anonymous_client, EMAIL)
+    response = register_account(anonymous_client, EMAIL)
 
     me = get_me(anonymous_client, response.json()).json()
     assert response.status_code == 201
@@ -34,7 +34,7 @@ def test_new_account_is_hidden_and_has_no_profile(anonymous_client):
 
 def test_address_ignores_case_and_outer_spaces(anonymous_client):
     code = request_code(anonymous_client, " Ana@Example.COM ")
-    register(anonymous_client, "ANA@example.com", code=code)
+    register_account(anonymous_client, "ANA@example.com", code=code)
 
     assert sign_in(anonymous_client, "\u00a0ana@EXAMPLE.com").status_code == 200
 
@@ -51,7 +51,7 @@ def test_address_ignores_case_and_outer_spaces(anonymous_client):
     ],
 )
 def test_spellings_of_one_mailbox_share_an_account(anonymous_client, registered, typed):
-    register(anonymous_client, registered)
+    register_account(anonymous_client, registered)
 
     tokens = sign_in(anonymous_client, typed).json()
 
@@ -69,11 +69,11 @@ def test_code_ignores_spacing_and_digit_script(anonymous_client):
     code = request_code(anonymous_client, EMAIL)
     typed = f"{code[:3]} {code[3:]}".translate(str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩"))
 
-    assert register(anonymous_client, EMAIL, code=typed).status_code == 201
+    assert register_account(anonymous_client, EMAIL, code=typed).status_code == 201
 
 
 def test_password_ignores_accent_composition(anonymous_client):
-    register(anonymous_client, EMAIL, password="cafe\u0301 com leite")
+    register_account(anonymous_client, EMAIL, password="cafe\u0301 com leite")
 
     assert sign_in(anonymous_client, EMAIL, "caf\u00e9 com leite").status_code == 200
 
@@ -86,10 +86,10 @@ def test_code_request_does_not_reveal_membership(anonymous_client, user):
     assert (member.status_code, member.content) == (stranger.status_code, stranger.content)
 
 
-@pytest.mark.parametrize("submit", [register, reset_password])
-def test_wrong_code_does_not_reveal_membership(anonymous_client, user, submit):
+@pytest.mark.parametrize("submit_form", [register_account, reset_password])
+def test_wrong_code_does_not_reveal_membership(anonymous_client, user, submit_form):
     member, stranger = (
-        submit(
+        submit_form(
             anonymous_client, email, code=build_wrong_code(request_code(anonymous_client, email))
         )
         for email in (user.email, EMAIL)
@@ -102,13 +102,16 @@ def test_wrong_code_does_not_reveal_membership(anonymous_client, user, submit):
 def test_taken_address_keeps_its_code_for_a_reset(anonymous_client, user):
     code = request_code(anonymous_client, user.email)
 
-    assert get_error(register(anonymous_client, user.email, code=code)) == (409, "email_taken")
+    assert get_error(register_account(anonymous_client, user.email, code=code)) == (
+        409,
+        "email_taken",
+    )
     assert reset_password(anonymous_client, user.email, code=code).status_code == 200
 
 
 def test_code_works_once(anonymous_client):
     code = request_code(anonymous_client, EMAIL)
-    register(anonymous_client, EMAIL, code=code)
+    register_account(anonymous_client, EMAIL, code=code)
 
     response = reset_password(anonymous_client, EMAIL, code=code)
 
@@ -119,7 +122,7 @@ def test_code_expires_after_ten_minutes(anonymous_client):
     code = request_code(anonymous_client, EMAIL)
 
     with time_machine.travel(timedelta(minutes=10, seconds=1)):
-        response = register(anonymous_client, EMAIL, code=code)
+        response = register_account(anonymous_client, EMAIL, code=code)
 
     assert response.json()["fields"] == {"verificationCode": "code_expired"}
 
@@ -128,15 +131,17 @@ def test_code_expires_after_ten_minutes(anonymous_client):
 def test_code_allows_five_attempts(anonymous_client, failure_count, expected_status):
     code = request_code(anonymous_client, EMAIL)
     for _ in range(failure_count):
-        register(anonymous_client, EMAIL, code=build_wrong_code(code))
+        register_account(anonymous_client, EMAIL, code=build_wrong_code(code))
 
-    assert register(anonymous_client, EMAIL, code=code).status_code == expected_status
+    assert register_account(anonymous_client, EMAIL, code=code).status_code == expected_status
 
 
 def test_attempt_limit_holds_under_concurrency(transactional_db):
     wrong_code = build_wrong_code(request_code(APIClient(), EMAIL))
 
-    responses = run_concurrently(*[lambda: register(APIClient(), EMAIL, code=wrong_code)] * 12)
+    responses = run_concurrently(
+        *[lambda: register_account(APIClient(), EMAIL, code=wrong_code)] * 12
+    )
 
     codes = [response.json()["fields"]["verificationCode"] for response in responses]
     assert codes.count("code_incorrect") == 5
@@ -145,7 +150,7 @@ def test_attempt_limit_holds_under_concurrency(transactional_db):
 def test_concurrent_registrations_create_one_account(transactional_db):
     code = request_code(APIClient(), EMAIL)
 
-    responses = run_concurrently(*[lambda: register(APIClient(), EMAIL, code=code)] * 3)
+    responses = run_concurrently(*[lambda: register_account(APIClient(), EMAIL, code=code)] * 3)
 
     assert sorted(response.status_code for response in responses) == [201, 400, 400]
     assert User.objects.count() == 1
@@ -166,7 +171,7 @@ def test_address_gets_ten_codes_a_day(anonymous_client):
     [("tiny", "too_short"), ("password123", "password_too_common"), ("x" * 129, "too_long")],
 )
 def test_refused_password_uses_no_attempt(anonymous_client, password, expected):
-    response = register(anonymous_client, EMAIL, password=password)
+    response = register_account(anonymous_client, EMAIL, password=password)
 
     assert response.json()["fields"] == {"password": expected}
     assert EmailCode.objects.get().attempt_count == 0

@@ -16,7 +16,7 @@ def tokens(anonymous_client, user):
     return sign_in(anonymous_client, user.email).json()
 
 
-def refresh(client, tokens):
+def refresh_tokens(client, tokens):
     return client.post("/auth/refresh", {"refresh": tokens["refresh"]})
 
 
@@ -29,7 +29,7 @@ def test_authentication_takes_one_query(client, django_assert_num_queries):
         assert client.get("/me").status_code == 200
 
 
-def test_wrong_password_and_unknown_address_look_alike(anonymous_client, user):
+def test_wrong_password_and_unknown_address_are_indistinguishable(anonymous_client, user):
     wrong = sign_in(anonymous_client, user.email, "wrong password")
     unknown = sign_in(anonymous_client, "nobody@example.com")
 
@@ -67,20 +67,23 @@ def test_sign_in_hides_only_a_member_with_geofences(anonymous_client, uses_geofe
 def test_expired_access_token_is_replaced_by_a_refresh(anonymous_client, tokens):
     with time_machine.travel(timedelta(minutes=16)):
         assert get_error(get_me(anonymous_client, tokens)) == (401, "not_authenticated")
-        assert get_me(anonymous_client, refresh(anonymous_client, tokens).json()).status_code == 200
+        assert (
+            get_me(anonymous_client, refresh_tokens(anonymous_client, tokens).json()).status_code
+            == 200
+        )
 
 
 def test_lost_refresh_response_leaves_the_old_token_valid(anonymous_client, tokens):
-    refresh(anonymous_client, tokens)
+    refresh_tokens(anonymous_client, tokens)
 
-    assert refresh(anonymous_client, tokens).status_code == 200
+    assert refresh_tokens(anonymous_client, tokens).status_code == 200
 
 
 def test_token_types_are_not_interchangeable(anonymous_client, tokens):
     swapped = {"access": tokens["refresh"], "refresh": tokens["access"]}
 
     assert get_me(anonymous_client, swapped).status_code == 401
-    assert refresh(anonymous_client, swapped).status_code == 401
+    assert refresh_tokens(anonymous_client, swapped).status_code == 401
 
 
 @pytest.mark.parametrize("token", ["", "a.b.c", "é"])
@@ -92,7 +95,7 @@ def test_sign_out_ends_only_its_own_session(anonymous_client, client, tokens):
     sign_out(anonymous_client, tokens)
 
     assert get_me(anonymous_client, tokens).status_code == 401
-    assert refresh(anonymous_client, tokens).status_code == 401
+    assert refresh_tokens(anonymous_client, tokens).status_code == 401
     assert client.get("/me").status_code == 200
 
 
@@ -116,10 +119,10 @@ def test_reset_replaces_the_password(anonymous_client, user):
 
 def test_cleanup_deletes_only_sessions_unused_for_ninety_days(anonymous_client, client, tokens):
     with time_machine.travel(timedelta(days=60)):
-        tokens = refresh(anonymous_client, tokens).json()
+        tokens = refresh_tokens(anonymous_client, tokens).json()
 
     with time_machine.travel(timedelta(days=120)):
         delete_expired_credentials()
 
         assert Session.objects.count() == 1
-        assert refresh(anonymous_client, tokens).status_code == 200
+        assert refresh_tokens(anonymous_client, tokens).status_code == 200

@@ -105,7 +105,7 @@ class DecisionForm(forms.Form):
         super().__init__(*args, **kwargs)
         self.subject = subject
 
-    def apply(self, moderator: User) -> str:
+    def apply_decision(self, moderator: User) -> str:
         """Carry out the decision, and return a confirmation for the moderator."""
         raise NotImplementedError
 
@@ -138,13 +138,14 @@ class ReviewAdmin(ListAdmin):
         form = decision_forms.get(request.POST.get("form"))
         if form is not None and form.is_valid():
             try:
-                self.message_user(request, form.apply(request.user), "success")
+                self.message_user(request, form.apply_decision(request.user), "success")
             except DecisionError as error:
                 self.message_user(request, str(error), "error")
                 subject.refresh_from_db()
             else:
-                is_done = form.closes_subject
-                return redirect(self._get_list_url(request) if is_done else request.get_full_path())
+                if form.closes_subject:
+                    return redirect(self._get_list_url(request))
+                return redirect(request.get_full_path())
 
         context = {
             **self.admin_site.each_context(request),

@@ -52,7 +52,7 @@ class TakeCaseForm(DecisionForm):
     prefix = "take"
     shown_assignee_id = forms.UUIDField(required=False)
 
-    def apply(self, moderator: User) -> str:
+    def apply_decision(self, moderator: User) -> str:
         decisions.take_case(moderator=moderator, report=self.subject, **self.cleaned_data)
         return "The case is yours."
 
@@ -89,7 +89,7 @@ class DecideCaseForm(DecisionForm):
         elif self.cleaned_data.get("member_message") == "":
             self.add_error("member_message", "A warning needs a message.")
 
-    def apply(self, moderator: User) -> str:
+    def apply_decision(self, moderator: User) -> str:
         decisions.decide_case(moderator=moderator, report=self.subject, **self.cleaned_data)
         return f"{self.subject} is closed: {self.cleaned_data['action'].label.lower()}."
 
@@ -105,7 +105,7 @@ class ReinstateForm(DecisionForm):
 
 
 class ReinstateReportedMemberForm(ReinstateForm):
-    def apply(self, moderator: User) -> str:
+    def apply_decision(self, moderator: User) -> str:
         decisions.reinstate_reported_member(
             moderator=moderator, report=self.subject, **self.cleaned_data
         )
@@ -113,7 +113,7 @@ class ReinstateReportedMemberForm(ReinstateForm):
 
 
 class ReinstateMemberForm(ReinstateForm):
-    def apply(self, moderator: User) -> str:
+    def apply_decision(self, moderator: User) -> str:
         decisions.reinstate_member(moderator=moderator, member=self.subject, **self.cleaned_data)
         return self.describe_outcome(self.subject.email_hash)
 
@@ -123,7 +123,7 @@ class RemovePhotoForm(DecisionForm):
     photo_id = forms.UUIDField(error_messages={"required": "Choose the photo to remove."})
     note = build_note_field()
 
-    def apply(self, moderator: User) -> str:
+    def apply_decision(self, moderator: User) -> str:
         decisions.remove_photo(moderator=moderator, member=self.subject, **self.cleaned_data)
         return "The photo is removed, and the member has been told."
 
@@ -136,7 +136,7 @@ class ReviewVerificationForm(DecisionForm):
     shown_photo_ids = SimpleArrayField(forms.UUIDField(), required=False)
     note = build_note_field(required=False)
 
-    def apply(self, moderator: User) -> str:
+    def apply_decision(self, moderator: User) -> str:
         is_approved = self.cleaned_data["decision"] == "approve"
         review_verification(
             moderator=moderator,

@@ -11,6 +11,6 @@ def submit_form(console, subject, form, **fields):
     return console.post(get_page_url(subject), {"form": form, **body}, follow=True)
 
 
-def decide(console, report, action, **fields):
+def decide_case(console, report, action, **fields):
     submit_form(console, report, "take")
     return submit_form(console, report, "decide", action=action, **{"note": "Checked.", **fields})

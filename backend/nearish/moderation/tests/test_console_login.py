@@ -47,7 +47,7 @@ def test_both_factors_open_the_queue(device):
     assert page.request["PATH_INFO"] == QUEUE_URL
 
 
-def test_wrong_code_and_wrong_password_look_alike(device):
+def test_wrong_code_and_wrong_password_are_indistinguishable(device):
     for page in (sign_in(get_code(device, drift=100)), sign_in(get_code(device), password="x")):
         assert INVALID_LOGIN in page.text
         assert not has_access(page.client)

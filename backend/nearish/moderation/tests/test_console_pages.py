@@ -8,7 +8,7 @@ from nearish.chat.tests.factories import create_message
 from nearish.moderation.console.site import console as console_site
 from nearish.moderation.services.verification import request_verification
 from nearish.moderation.tests.factories import file_report
-from nearish.moderation.tests.helpers import QUEUE_URL, decide, get_page_url, submit_form
+from nearish.moderation.tests.helpers import QUEUE_URL, decide_case, get_page_url, submit_form
 from nearish.uploads.tests.factories import create_upload_id
 
 AUDIT_LOG_URL = "/console/moderation/auditentry/"
@@ -40,7 +40,7 @@ def test_queue_puts_urgent_cases_first_then_the_oldest(console):
 
 def test_queue_filters(console):
     closed, mine, unassigned = file_report(), file_report(), file_report(category="fake")
-    decide(console, closed, "dismiss")
+    decide_case(console, closed, "dismiss")
     submit_form(console, mine, "take")
 
     assert list_queue(console) == [mine, unassigned]
@@ -54,7 +54,7 @@ def test_queue_filters(console):
 def test_search_finds_a_closed_case_however_its_id_is_typed(console, separator):
     report = file_report()
     file_report()
-    decide(console, report, "dismiss")
+    decide_case(console, report, "dismiss")
 
     assert list_queue(console, q=f" {report.case_id.lower().replace('-', separator)}") == [report]
 
@@ -124,7 +124,7 @@ def test_members_text_stays_text_on_every_page(console):
     reporter = UserFactory(display_name=MARKUP)
     create_message(member, reporter, body=MARKUP)
     report = file_report(member, reporter=reporter, description=MARKUP * 3)
-    decide(console, report, "warn", note=MARKUP, member_message=MARKUP)
+    decide_case(console, report, "warn", note=MARKUP, member_message=MARKUP)
     request_verification(user=member, selfie_id=create_upload_id(member, "selfie"))
     verification = member.verification_requests.get()
     urls = [

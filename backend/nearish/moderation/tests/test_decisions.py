@@ -2,13 +2,13 @@ import pytest
 
 from nearish.accounts.services.lifecycle import delete_account, purge_account
 from nearish.accounts.tests.factories import UserFactory
-from nearish.accounts.tests.helpers import get_error, register, sign_in
+from nearish.accounts.tests.helpers import get_error, register_account, sign_in
 from nearish.chat.tests.factories import create_message
 from nearish.discovery.models import Presence
 from nearish.discovery.tests.factories import PresenceFactory
 from nearish.moderation.models import AuditEntry
 from nearish.moderation.tests.factories import file_report
-from nearish.moderation.tests.helpers import decide, submit_form
+from nearish.moderation.tests.helpers import decide_case, submit_form
 from nearish.uploads.photo_urls import build_photo_url
 
 
@@ -19,6 +19,11 @@ def report(user):
 
 def reverse_restriction(console, subject, status):
     return submit_form(console, subject, "reinstate", status=status, note="Appeal upheld.")
+
+
+def purge_user(user):
+    delete_account(user=user)
+    purge_account(user_id=user.id)
 
 
 def list_audited_actions():
@@ -38,7 +43,7 @@ def list_audited_actions():
 def test_decision_closes_the_case_and_is_audited(
     console, create_client, user, report, action, expected_state, expected_status
 ):
-    decide(console, report, action, member_message="Be kind.")
+    decide_case(console, report, action, member_message="Be kind.")
 
     user.refresh_from_db()
     [case] = create_client(report.reporter).get("/reports").json()["results"]
@@ -55,7 +60,7 @@ def test_ban_removes_the_member_from_the_reporters_app(
     create_message(user, reporter)
     sender_socket, reporter_socket = connect_socket(user), connect_socket(reporter)
 
-    decide(console, file_report(user, reporter=reporter), "ban")
+    decide_case(console, file_report(user, reporter=reporter), "ban")
 
     assert sender_socket.wait_for_event("session:revoked") == {"code": "account_banned"}
     assert reporter_socket.wait_for_event("conversation:remove")["userId"] == str(user.id)
@@ -65,20 +70,20 @@ def test_ban_removes_the_member_from_the_reporters_app(
 
 
 def test_decision_needs_a_note(console, report):
-    page = decide(console, report, "ban", note=" ")
+    page = decide_case(console, report, "ban", note=" ")
 
     assert "This field is required" in page.text
     assert list_audited_actions() == ["take"]
 
 
 def test_warning_needs_a_message(console, report):
-    assert "A warning needs a message" in decide(console, report, "warn").text
+    assert "A warning needs a message" in decide_case(console, report, "warn").text
 
 
 def test_only_the_assignee_decides(console, create_console, report):
     submit_form(create_console("Sam"), report, "take")
 
-    page = decide(console, report, "ban")
+    page = decide_case(console, report, "ban")
 
     assert "Take the case before" in page.text
     assert list_audited_actions() == ["take"]
@@ -95,28 +100,35 @@ def test_moderator_can_take_over_knowingly(console, create_console, report):
 
 
 def test_closed_case_cannot_be_decided_again(console, report):
-    decide(console, report, "dismiss")
+    decide_case(console, report, "dismiss")
 
-    assert "already closed" in decide(console, report, "ban").text
+    assert "already closed" in decide_case(console, report, "ban").text
     assert list_audited_actions() == ["take", "dismiss"]
 
 
 def test_report_without_a_member_cannot_lead_to_a_ban(console):
-    decide(console, file_report(), "ban")
+    decide_case(console, file_report(), "ban")
 
     assert list_audited_actions() == ["take"]
 
 
-def test_purged_member_can_be_banned_and_reinstated(console, anonymous_client, user, report):
+def test_purged_member_can_be_banned(console, anonymous_client, user, report):
     email = user.email
-    delete_account(user=user)
-    purge_account(user_id=user.id)
+    purge_user(user)
 
-    decide(console, report, "ban")
-    assert get_error(register(anonymous_client, email)) == (403, "account_banned")
+    decide_case(console, report, "ban")
+
+    assert get_error(register_account(anonymous_client, email)) == (403, "account_banned")
+
+
+def test_ban_of_a_purged_member_can_be_reversed(console, anonymous_client, user, report):
+    email = user.email
+    purge_user(user)
+    decide_case(console, report, "ban")
 
     reverse_restriction(console, report, "banned")
-    assert register(anonymous_client, email).status_code == 201
+
+    assert register_account(anonymous_client, email).status_code == 201
 
 
 @pytest.mark.parametrize(("action", "status"), [("ban", "banned"), ("suspend", "ineligible")])
@@ -124,7 +136,7 @@ def test_reversal_restores_access_and_conversations(
     console, anonymous_client, create_client, user, report, action, status
 ):
     create_message(report.reporter, user)
-    decide(console, report, action)
+    decide_case(console, report, action)
 
     reverse_restriction(console, user, status)
 
@@ -136,7 +148,7 @@ def test_reversal_restores_access_and_conversations(
 @pytest.mark.parametrize("actions", [("suspend", "ban"), ("ban", "suspend")])
 def test_reversing_a_ban_keeps_a_suspension_for_age(console, create_client, user, actions):
     for action in actions:
-        decide(console, file_report(user), action)
+        decide_case(console, file_report(user), action)
 
     page = reverse_restriction(console, user, "banned")
 
@@ -146,7 +158,7 @@ def test_reversing_a_ban_keeps_a_suspension_for_age(console, create_client, user
 
 def test_repeated_reversal_of_a_ban_lifts_nothing_else(console, user):
     for action in ("suspend", "ban"):
-        decide(console, file_report(user), action)
+        decide_case(console, file_report(user), action)
     reverse_restriction(console, user, "banned")
 
     page = reverse_restriction(console, user, "banned")
@@ -157,7 +169,7 @@ def test_repeated_reversal_of_a_ban_lifts_nothing_else(console, user):
 
 
 def test_warning_stays_until_acknowledged(console, client, report):
-    decide(console, report, "warn", member_message="Be kind.")
+    decide_case(console, report, "warn", member_message="Be kind.")
 
     [warning] = client.get("/warnings").json()["results"]
     assert (warning["kind"], warning["message"]) == ("conduct", "Be kind.")
@@ -168,7 +180,7 @@ def test_warning_stays_until_acknowledged(console, client, report):
 
 
 def test_member_never_sees_the_internal_note(console, client, report):
-    decide(console, report, "warn", member_message="Be kind.", note="Reported by Bruno")
+    decide_case(console, report, "warn", member_message="Be kind.", note="Reported by Bruno")
 
     assert "Bruno" not in client.get("/warnings").text + client.get("/me/export").text
 

@@ -156,7 +156,7 @@ def test_own_cases_page_newest_first(client, user):
     assert second["nextCursor"] is None
 
 
-def test_candidates_look_alike_after_a_block_ban_or_deletion(client, user):
+def test_candidates_are_indistinguishable_after_a_block_ban_or_deletion(client, user):
     blocker, banned, deleted = UserFactory.create_batch(3)
     for sender in (blocker, banned, deleted):
         create_message(sender, user)

@@ -14,13 +14,13 @@ BLUE = (0, 0, 255)
 WHITE = (255, 255, 255)
 
 
-def reencode(file, max_size=(1600, 1600)):
+def reencode_file(file, max_size=(1600, 1600)):
     return Image.open(BytesIO(reencode_image(file, max_size=max_size).image))
 
 
 def get_error_code(file):
     with pytest.raises(ApiError) as raised:
-        reencode(file)
+        reencode_file(file)
     return raised.value.code
 
 
@@ -47,7 +47,7 @@ def test_applies_the_exif_orientation(orientation):
     file = encode_image(build_marked_image(), exif=build_exif(orientation))
     expected = ImageOps.exif_transpose(Image.open(BytesIO(file.getvalue())))
 
-    image = reencode(file)
+    image = reencode_file(file)
 
     assert image.size == expected.size
     for x in (5, image.width - 5):
@@ -73,7 +73,7 @@ def test_removes_all_metadata(image_format, options):
 def test_keeps_only_the_first_frame_of_an_mpo():
     frames = [Image.new("RGB", (40, 30), color) for color in (RED, BLUE)]
 
-    image = reencode(encode_image(frames[0], "MPO", save_all=True, append_images=frames[1:]))
+    image = reencode_file(encode_image(frames[0], "MPO", save_all=True, append_images=frames[1:]))
 
     assert image.format == "JPEG"
     assert_color(image, RED)
@@ -83,7 +83,7 @@ def test_accepts_a_png_with_unparsable_exif():
     info = PngImagePlugin.PngInfo()
     info.add_text("Raw profile type exif", "\nexif\n4\nnot hexadecimal", zip=True)
 
-    assert reencode(encode_image(None, "PNG", pnginfo=info)).size == (40, 30)
+    assert reencode_file(encode_image(None, "PNG", pnginfo=info)).size == (40, 30)
 
 
 @pytest.mark.parametrize(
@@ -100,7 +100,7 @@ def test_accepts_a_png_with_unparsable_exif():
     ],
 )
 def test_converts_every_pixel_format(source, image_format, options, expected):
-    assert_color(reencode(encode_image(source, image_format, **options)), expected)
+    assert_color(reencode_file(encode_image(source, image_format, **options)), expected)
 
 
 def test_converts_an_embedded_profile_to_srgb():
@@ -108,20 +108,20 @@ def test_converts_an_embedded_profile_to_srgb():
     # Exchanging two colorant tags gives a profile in which the red channel means blue.
     swapped = srgb.replace(b"rXYZ", b"tXYZ").replace(b"bXYZ", b"rXYZ").replace(b"tXYZ", b"bXYZ")
 
-    image = reencode(encode_image(Image.new("RGB", (16, 16), RED), icc_profile=swapped))
+    image = reencode_file(encode_image(Image.new("RGB", (16, 16), RED), icc_profile=swapped))
 
     assert_color(image, BLUE)
 
 
 def test_ignores_a_corrupt_profile():
-    assert_color(reencode(encode_image(build_marked_image(), icc_profile=b"corrupt")), RED)
+    assert_color(reencode_file(encode_image(build_marked_image(), icc_profile=b"corrupt")), RED)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 def test_shrinks_a_large_image_whole(image_format):
     file = encode_image(build_marked_image((3001, 2001)), image_format)
 
-    image = reencode(file, max_size=(600, 600))
+    image = reencode_file(file, max_size=(600, 600))
 
     assert image.size == (600, 400)
     assert_color(image, RED, (290, 190))
@@ -129,7 +129,7 @@ def test_shrinks_a_large_image_whole(image_format):
 
 
 def test_accepts_a_single_pixel():
-    assert reencode(encode_image(Image.new("RGB", (1, 1)), "PNG")).size == (1, 1)
+    assert reencode_file(encode_image(Image.new("RGB", (1, 1)), "PNG")).size == (1, 1)
 
 
 @pytest.mark.parametrize("side", [8001, 12_000, 65_000])
