@@ -8,7 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from nearish.accounts import signals
-from nearish.accounts.models import EmailRestriction, User, UserStatus
+from nearish.accounts.models import EmailCode, EmailRestriction, User, UserStatus
 from nearish.accounts.selectors import get_restriction, select_current_accounts
 from nearish.accounts.services.locks import lock_user
 from nearish.core.realtime import RevocationReason, revoke_sockets
@@ -28,6 +28,9 @@ _REVOCATION_REASONS = {
 @transaction.atomic
 def restrict_email(*, email_hash: str, status: UserStatus) -> None:
     """Ban or suspend an address and its current account, if any; idempotent."""
+    # A registration holds this row until it commits, so it either precedes the account lookup or
+    # sees the restriction.
+    EmailCode.objects.select_for_update().filter(email_hash=email_hash).exists()
     user = _lock_current_account(email_hash)
     EmailRestriction.objects.get_or_create(email_hash=email_hash, status=status)
     if user is not None:
@@ -35,7 +38,7 @@ def restrict_email(*, email_hash: str, status: UserStatus) -> None:
 
 
 @transaction.atomic
-def lift_restriction(*, email_hash: str, status: UserStatus = UserStatus.BANNED) -> bool:
+def lift_restriction(*, email_hash: str, status: UserStatus) -> bool:
     """Remove the restriction with `status`, and return whether it existed."""
     user = _lock_current_account(email_hash)
     deleted_count, _ = EmailRestriction.objects.filter(

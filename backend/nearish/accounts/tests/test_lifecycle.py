@@ -1,8 +1,12 @@
 from datetime import timedelta
+from functools import partial
 from pathlib import Path
+from threading import Thread
+from unittest.mock import patch
 
 import pytest
 import time_machine
+from django.contrib.auth.hashers import make_password
 
 from nearish.accounts.models import User, UserStatus
 from nearish.accounts.services.lifecycle import delete_account, lift_restriction, restrict_email
@@ -153,6 +157,23 @@ def test_ban_of_a_deleted_account_reaches_a_new_account_with_its_address(anonymo
     ban_user(user)
 
     assert get_error(sign_in(anonymous_client, EMAIL)) == (403, "account_banned")
+
+
+def test_ban_during_registration_reaches_the_new_account(anonymous_client, user):
+    delete_user(user)
+    ban_thread = Thread(target=run_concurrently, args=[partial(ban_user, user)])
+
+    def hash_password_during_ban(password):
+        ban_thread.start()
+        # The timeout elapses if the ban waits for this transaction, as it should.
+        ban_thread.join(timeout=0.5)
+        return make_password(password)
+
+    with patch("nearish.accounts.services.sessions.make_password", hash_password_during_ban):
+        register_account(anonymous_client, EMAIL)
+    ban_thread.join()
+
+    assert User.objects.get(email=EMAIL).status == UserStatus.BANNED
 
 
 def test_deleted_account_is_retained_for_28_days(user):
