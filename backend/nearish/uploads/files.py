@@ -26,7 +26,8 @@ def read_file(directory: str, file_name: str) -> bytes | None:
 def read_image(upload_id: UUID) -> bytes | None:
     """Return the full-size image, public or private. The caller checks access."""
     file_name = f"{upload_id}{IMAGE_SUFFIX}"
-    return read_file(PRIVATE_DIRECTORY, file_name) or read_file(PUBLIC_DIRECTORY, file_name)
+    # The order in which `withdraw_photos` moves a file, so that a concurrent move cannot hide it.
+    return read_file(PUBLIC_DIRECTORY, file_name) or read_file(PRIVATE_DIRECTORY, file_name)
 
 
 def delete_files(upload_id: UUID) -> None:

@@ -7,7 +7,7 @@ import pytest
 import time_machine
 from PIL import Image
 
-from nearish.uploads.files import read_image
+from nearish.uploads.files import read_file, read_image, withdraw_photos
 from nearish.uploads.images import MAX_FILE_BYTES
 from nearish.uploads.models import Upload
 from nearish.uploads.photo_urls import build_photo_url
@@ -113,3 +113,16 @@ def test_attached_upload_does_not_expire(user):
         delete_expired_uploads()
 
     assert read_image(upload_id)
+
+
+def test_photo_withdrawn_during_a_read_is_still_found(user):
+    photo_id = create_upload_id(user)
+
+    def read_then_withdraw(directory, file_name):
+        content = read_file(directory, file_name)
+        with patch("nearish.uploads.files.read_file", read_file):
+            withdraw_photos([photo_id])
+        return content
+
+    with patch("nearish.uploads.files.read_file", read_then_withdraw):
+        assert read_image(photo_id)
