@@ -15,8 +15,8 @@ test.each(['CAFÉ bar', ' cafe  bar', 'Cafe\u0301 Bar'])(
   },
 );
 
-test('a right-to-left name is isolated from the age', () => {
-  expect(formatNameAndAge('ليلى', 27)).toBe('\u2068ليلى\u2069, 27');
+test('a right-to-left name stays before the age, in a left-to-right line', () => {
+  expect(formatNameAndAge('ليلى', 27)).toBe('\u200e\u2068ليلى\u2069, 27');
 });
 
 test.each([

@@ -13,9 +13,13 @@ export function foldText(text: string): string {
     .trim();
 }
 
-/** Stops right-to-left user text from reordering the sentence around it. */
+/**
+ * Stops right-to-left user text from reordering the sentence around it. The
+ * leading left-to-right mark sets the direction of a paragraph that starts with
+ * `text`: direction detection takes the first strong character, isolated or not.
+ */
 export function isolateDirection(text: string): string {
-  return /[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text;
+  return /[\u0590-\u08ff]/.test(text) ? `\u200e\u2068${text}\u2069` : text;
 }
 
 /** "Ana, 27" */
