@@ -1,6 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
 import History from 'lucide-react-native/icons/history';
-import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +8,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState, ErrorState } from '../../../components/EmptyState';
 import { Skeleton } from '../../../components/Skeleton';
+import { usePullToRefresh } from '../../../lib/usePullToRefresh';
 import { spacing } from '../../../theme';
 import { useReports } from '../hooks/useReports';
 import { CaseCard, CaseCardSkeleton } from './CaseCard';
@@ -16,13 +16,7 @@ import { CaseCard, CaseCardSkeleton } from './CaseCard';
 export function CaseList({ onCreateReport }: { onCreateReport(): void }) {
   const { bottom } = useSafeAreaInsets();
   const query = useReports();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshReports(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
 
   if (query.isPending) {
     return (
@@ -52,7 +46,7 @@ export function CaseList({ onCreateReport }: { onCreateReport(): void }) {
             icon={History}
             title="This may be out of date"
             message={getErrorMessage(query.error)}
-            action={{ label: 'Retry', onPress: refreshReports }}
+            action={{ label: 'Retry', onPress: refresh }}
           />
         ) : null
       }
@@ -76,7 +70,7 @@ export function CaseList({ onCreateReport }: { onCreateReport(): void }) {
         ) : null
       }
       refreshing={isRefreshing}
-      onRefresh={refreshReports}
+      onRefresh={refresh}
       contentContainerStyle={[styles.cards, { paddingBottom: bottom }]}
     />
   );
