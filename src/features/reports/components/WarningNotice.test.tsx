@@ -122,10 +122,10 @@ test('announces a closed case once', async () => {
   expect(screen.queryByText('Case 7KQ2-XW4M is closed')).toBeNull();
 });
 
-test('announces no case that closed before sign-in', async () => {
+test('announces a case that closed while the member was signed out', async () => {
   await renderNotice({ reports: [CLOSED_REPORT] });
 
-  expect(screen.queryByText('Case 7KQ2-XW4M is closed')).toBeNull();
+  expect(screen.getByText('Case 7KQ2-XW4M is closed')).toBeOnTheScreen();
 });
 
 test('refreshes the verification status after a decision', async () => {

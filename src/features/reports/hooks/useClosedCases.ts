@@ -1,37 +1,34 @@
-import { useEffect } from 'react';
-
 import type { Report } from '../../../api/reports';
 import { useAccount, useStoredValue } from '../../../context/AccountContext';
 import { runDetached } from '../../../lib/logError';
-import { addOpenReportIds, storedOpenReportIds } from '../lib/openCases';
+import type { StoredValueDefinition } from '../../../storage/StoredValue';
 import { useReports } from './useReports';
 
-/** The reports that have closed since this device saw them open. */
-export function useClosedCases(): { reports: Report[]; dismiss(): void } {
-  const storedIds = useAccount().storage.open(storedOpenReportIds);
-  const openIds = useStoredValue(storedOpenReportIds);
-  const { data } = useReports();
-  const reports = (data ?? []).filter(
-    report => report.closedAt !== null && openIds.includes(report.id),
-  );
+const storedDismissedIds: StoredValueDefinition<string[]> = {
+  name: 'dismissedReportIds',
+  initialValue: [],
+};
 
-  useEffect(() => {
-    if (data?.length) {
-      runDetached(
-        'Storing open reports',
-        storedIds.update(ids => addOpenReportIds(ids, data)),
-      );
-    }
-  }, [data, storedIds]);
+/**
+ * The closed reports whose notice has not been dismissed since sign-in. A case
+ * may close while the member is signed out, so each sign-in announces them once.
+ */
+export function useClosedCases(): { reports: Report[]; dismiss(): void } {
+  const { storage } = useAccount();
+  const dismissedIds = useStoredValue(storedDismissedIds);
+  const { data = [] } = useReports();
+  const reports = data.filter(
+    ({ id, closedAt }) => closedAt !== null && !dismissedIds.includes(id),
+  );
 
   return {
     reports,
     dismiss: () =>
       runDetached(
         'Dismissing closed cases',
-        storedIds.update(ids =>
-          ids.filter(id => !reports.some(report => report.id === id)),
-        ),
+        storage
+          .open(storedDismissedIds)
+          .update(ids => [...ids, ...reports.map(report => report.id)]),
       ),
   };
 }

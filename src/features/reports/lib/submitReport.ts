@@ -2,7 +2,6 @@ import { createReport, type Report } from '../../../api/reports';
 import { runDetached } from '../../../lib/logError';
 import type { Account } from '../../../session/Account';
 import { createUploadQueue } from '../../uploads/lib/uploadQueue';
-import { addOpenReportIds, storedOpenReportIds } from './openCases';
 import {
   deriveReportId,
   removeDraft,
@@ -48,11 +47,5 @@ export async function submitReport(
   if (storedDrafts.some(stored => deriveReportId(stored) === id)) {
     runDetached('Discarding a sent report', discardDraft(account, draft));
   }
-  runDetached(
-    'Storing an open report',
-    storage
-      .open(storedOpenReportIds)
-      .update(ids => addOpenReportIds(ids, [report])),
-  );
   return report;
 }
