@@ -23,7 +23,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   account_ineligible: 'Nearish is only for people who are 18 or older.',
   account_not_found: 'There’s no account for this email yet.',
   email_taken: 'This email already has an account. Sign in instead.',
-  profile_required: 'Finish your profile first.',
+  profile_required: 'Add a photo to your profile first.',
   birth_date_already_set: 'Your date of birth is already saved.',
   birth_date_required: 'Add your date of birth first.',
 

@@ -49,5 +49,5 @@ export function TabScreen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useMe } from '../context/AccountContext';
 import { useChatServices } from '../features/chat/hooks/useChatServices';
 import { useDiscoveryServices } from '../features/discovery/hooks/useDiscoveryServices';
 import { WarningNotice } from '../features/reports/components/WarningNotice';
@@ -34,10 +35,16 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<MainStackParamList>();
 
-export function MainNavigator() {
-  useSafetyServices();
+/** The server refuses chat and discovery to a profile without a photo. */
+function ProfileServices() {
   useChatServices();
   useDiscoveryServices();
+  return null;
+}
+
+export function MainNavigator() {
+  const { hasProfile } = useMe();
+  useSafetyServices();
   useNotificationNavigation();
   return (
     <>
@@ -83,6 +90,7 @@ export function MainNavigator() {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
+      {hasProfile && <ProfileServices />}
       <WarningNotice />
     </>
   );

@@ -3,8 +3,10 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 
+import { useMe } from '../context/AccountContext';
 import { ChatListScreen } from '../screens/main/ChatListScreen';
 import { MapScreen } from '../screens/main/MapScreen';
+import { PhotoRequiredScreen } from '../screens/main/PhotoRequiredScreen';
 import { SecurityCenterScreen } from '../screens/main/SecurityCenterScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -17,13 +19,20 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  const { hasProfile } = useMe();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
-      <Tabs.Screen name="Map" component={MapScreen} />
-      <Tabs.Screen name="Chats" component={ChatListScreen} />
+      <Tabs.Screen
+        name="Map"
+        component={hasProfile ? MapScreen : PhotoRequiredScreen}
+      />
+      <Tabs.Screen
+        name="Chats"
+        component={hasProfile ? ChatListScreen : PhotoRequiredScreen}
+      />
       <Tabs.Screen name="Safety" component={SecurityCenterScreen} />
       <Tabs.Screen name="Profile" component={SettingsScreen} />
     </Tabs.Navigator>

@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useMe } from '../../context/AccountContext';
 import { PasswordField } from '../../features/auth/components/PasswordField';
+import { hasSavedProfile } from '../../features/profile/lib/setupDraft';
 import { ExportAccountRow } from '../../features/settings/components/ExportAccountRow';
 import { TopicList } from '../../features/settings/components/TopicList';
 import { useDeleteAccount } from '../../features/settings/hooks/useDeleteAccount';
@@ -24,7 +25,7 @@ export function DeleteAccountScreen() {
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { password: '' },
   });
-  const canExport = me.status === 'active' && me.hasProfile;
+  const canExport = me.status === 'active' && hasSavedProfile(me);
 
   function showError(error: Error): void {
     const message = getFieldErrorMessage(error, 'password');

@@ -26,7 +26,7 @@ const PINS = [
 
 export function LocationScreen() {
   const account = useAccount();
-  // A member who returns to replace a removed photo may already be visible.
+  // The member may already have gone visible on another device.
   const { hidden } = useMe();
   const willPrompt = usePermissionStatus('location') === 'requestable';
   const isShort = useIsShortScreen();

@@ -1,13 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import ImageIcon from 'lucide-react-native/icons/image';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Banner } from '../../components/Banner';
-import { useMe, useService } from '../../context/AccountContext';
+import { useService } from '../../context/AccountContext';
 import { Footnote } from '../../features/profile/components/Footnote';
 import { PhotosField } from '../../features/profile/components/PhotosField';
 import { SetupScreen } from '../../features/profile/components/SetupScreen';
@@ -16,14 +14,11 @@ import {
   isLocalImage,
   type ProfileValues,
 } from '../../features/profile/lib/profileValues';
-import { isProfileUnpublished } from '../../features/profile/lib/setupDraft';
-import { EmergencyCallLink } from '../../features/safety/components/EmergencyCallLink';
 import { createUploadQueue } from '../../features/uploads/lib/uploadQueue';
 import type { OnboardingScreenProps } from '../../navigation/OnboardingNavigator';
 import { spacing } from '../../theme';
 
 export function PhotosScreen({ navigation }: OnboardingScreenProps) {
-  const me = useMe();
   const { control, trigger } = useFormContext<ProfileValues>();
   const images = useWatch({ control, name: 'photos' }).filter(isLocalImage);
   const hasFailedUpload = useStore(
@@ -52,16 +47,6 @@ export function PhotosScreen({ navigation }: OnboardingScreenProps) {
       }
       action={{ label: 'Continue', onPress: submit }}
     >
-      {isProfileUnpublished(me) && (
-        <>
-          <Banner
-            icon={ImageOff}
-            title="Our team removed your photo"
-            message="It broke the community rules. Add a new one to get back on the map."
-          />
-          <EmergencyCallLink />
-        </>
-      )}
       <PhotosField showsAllSlots />
       <View style={styles.footnotes}>
         <Footnote icon={ImageIcon} text="JPEG or PNG, up to 10 MB each" />

@@ -29,16 +29,16 @@ export const storedSetupDraft: StoredValueDefinition<SetupDraft | null> = {
   isUnsent: true,
 };
 
-/** The server unpublishes a profile when a moderator removes its last photo. */
-export function isProfileUnpublished(me: Me): boolean {
-  return !me.hasProfile && me.displayName !== '';
+/** Stays true when a moderator removes the last photo, unlike `hasProfile`. */
+export function hasSavedProfile(me: Me): boolean {
+  return me.displayName !== '';
 }
 
 export function getSetupDraft(account: Account): SetupDraft {
   const me = account.me.get();
   return (
     account.storage.open(storedSetupDraft).get() ?? {
-      step: getFirstUnansweredStep(me),
+      step: me.birthDate === null ? 'BirthDate' : 'Name',
       values: getProfileValues(me),
       isSubmitted: false,
     }
@@ -61,11 +61,4 @@ export function finishSetup(account: Account): void {
     'Finishing setup',
     account.storage.open(storedSetupDraft).set(null),
   );
-}
-
-function getFirstUnansweredStep(me: Me): SetupStep {
-  if (me.birthDate === null) {
-    return 'BirthDate';
-  }
-  return isProfileUnpublished(me) ? 'Photos' : 'Name';
 }

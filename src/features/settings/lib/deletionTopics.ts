@@ -5,6 +5,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MailX from 'lucide-react-native/icons/mail-x';
 
 import type { Me } from '../../../api/types';
+import { hasSavedProfile } from '../../profile/lib/setupDraft';
 import type { Topic } from '../components/TopicList';
 
 const MEMBER_TOPICS: Topic[] = [
@@ -45,7 +46,7 @@ const INELIGIBLE_TOPIC: Topic = {
 };
 
 /** What deletion does to this account, and when. */
-export function getDeletionTopics({ hasProfile, status }: Me): Topic[] {
-  const topics = hasProfile ? MEMBER_TOPICS : NO_PROFILE_TOPICS;
-  return status === 'ineligible' ? [...topics, INELIGIBLE_TOPIC] : topics;
+export function getDeletionTopics(me: Me): Topic[] {
+  const topics = hasSavedProfile(me) ? MEMBER_TOPICS : NO_PROFILE_TOPICS;
+  return me.status === 'ineligible' ? [...topics, INELIGIBLE_TOPIC] : topics;
 }
