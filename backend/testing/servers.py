@@ -74,6 +74,7 @@ class ServerProcess:
         if self.process.poll() is not None:
             raise RuntimeError(f"Server exited with status {self.process.returncode}")
         try:
-            return requests.get(f"{self.url}/health", timeout=DEFAULT_TIMEOUT_SECONDS).ok
+            requests.get(f"{self.url}/health", timeout=DEFAULT_TIMEOUT_SECONDS).raise_for_status()
         except requests.ConnectionError:
             return False
+        return True

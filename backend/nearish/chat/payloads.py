@@ -9,6 +9,15 @@ from nearish.accounts.age import calculate_profile_age
 from nearish.chat.models import Message, Participant
 from nearish.uploads.photo_urls import build_thumbnail_url
 
+# The columns that `build_conversation_payload` needs. Decoding the rest of a User would dominate.
+CONVERSATION_COLUMNS = (
+    *(field.name for field in Participant._meta.fields),
+    "peer__display_name",
+    "peer__birth_date",
+    "peer__thumbnail_key",
+    "peer__verification_status",
+)
+
 
 def build_message_payload(message: Message, participant: Participant) -> dict[str, Any]:
     """Return `message` as `participant.user` may see it."""

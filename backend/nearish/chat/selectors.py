@@ -12,7 +12,11 @@ from nearish.chat.models import (
     Message,
     Participant,
 )
-from nearish.chat.payloads import build_conversation_payload, build_message_payload
+from nearish.chat.payloads import (
+    CONVERSATION_COLUMNS,
+    build_conversation_payload,
+    build_message_payload,
+)
 from nearish.core.errors import ApiError, ErrorCode
 from nearish.core.pagination import decode_cursor, split_page
 from nearish.discovery.visibility import build_reachable_filter
@@ -28,7 +32,11 @@ def select_participants(user_id: UUID) -> QuerySet[Participant]:
 
 def select_conversations(user_id: UUID) -> QuerySet[Participant]:
     """`select_participants` with the relations that `build_conversation_payload` reads."""
-    return select_participants(user_id).select_related("peer", "last_message")
+    return (
+        select_participants(user_id)
+        .select_related("peer", "last_message")
+        .only(*CONVERSATION_COLUMNS)
+    )
 
 
 def get_participant(participants: QuerySet[Participant], **lookup: UUID) -> Participant:

@@ -18,11 +18,21 @@ from nearish.chat.events import (
 )
 from nearish.chat.limits import MAX_REQUESTS_PER_WINDOW, REQUEST_WINDOW
 from nearish.chat.models import Conversation, ConversationState, Message, Participant
+from nearish.chat.payloads import CONVERSATION_COLUMNS
 from nearish.chat.selectors import get_participant, select_participants
 from nearish.core.errors import ApiError, ErrorCode
 from nearish.discovery.visibility import build_reachable_filter, select_visible_users
 
 REPUBLISH_WINDOW = timedelta(minutes=2)
+APPEND_FIELDS = [
+    "state",
+    "peer_name",
+    "last_message",
+    "last_message_at",
+    "last_sequence",
+    "unread_count",
+    "peer_read_sequence",
+]
 
 
 class ParticipantPair(NamedTuple):
@@ -113,6 +123,7 @@ def _lock_pair(user: User, rows: Q, hidden_code: ErrorCode) -> ParticipantPair |
         Participant.objects.filter(rows)
         .annotate(is_reachable=build_reachable_filter(user.id, "peer"))
         .select_related("peer")
+        .only(*CONVERSATION_COLUMNS)
         .select_for_update(of=["self"])
         .order_by("user_id")
     )
@@ -193,7 +204,7 @@ def _append_message(message: Message, pair: ParticipantPair) -> None:
         participant.last_message = message
         participant.last_message_at = message.sent_at
         participant.last_sequence = message.sequence
-        participant.save()
+        participant.save(update_fields=APPEND_FIELDS)
 
 
 def _republish_message(message: Message) -> None:
