@@ -231,3 +231,13 @@ describe('sent to the background mid-countdown', () => {
     expect(getTexts()).toHaveLength(1);
   });
 });
+
+test('a clock set back mid-countdown does not hold up the panic', async () => {
+  const { countdown, getTexts } = await preparePanic();
+  countdown.start();
+
+  jest.setSystemTime(Date.now() - HOUR_MS);
+  await jest.advanceTimersByTimeAsync(2 * COUNTDOWN_MS);
+
+  expect(getTexts()).toHaveLength(1);
+});

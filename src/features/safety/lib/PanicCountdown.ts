@@ -7,6 +7,7 @@ import { getExpiryTime, PANIC_DURATION_MINUTES } from './shares';
 import { createShareTracker, type ShareTracker } from './ShareTracker';
 
 export const COUNTDOWN_SECONDS = 5;
+const COUNTDOWN_MS = COUNTDOWN_SECONDS * SECOND_MS;
 
 /** A running panic keeps its link, which contacts may have open, while this much is left. */
 const MIN_REUSE_TIME_MS = HOUR_MS;
@@ -30,7 +31,7 @@ export class PanicCountdown {
 
   start(): void {
     if (this.deadline === null) {
-      this.deadline = Date.now() + COUNTDOWN_SECONDS * SECOND_MS;
+      this.deadline = Date.now() + COUNTDOWN_MS;
       this.tracker.setPanicPending(true);
       this.tick();
     }
@@ -47,6 +48,8 @@ export class PanicCountdown {
     if (this.deadline === null) {
       return;
     }
+    // The clock may have been set back.
+    this.deadline = Math.min(this.deadline, Date.now() + COUNTDOWN_MS);
     const remainingMs = this.deadline - Date.now();
     if (remainingMs <= 0) {
       this.startPanic();
