@@ -1,5 +1,11 @@
 import { createFakeDevice } from '../../../../dev/gateways';
-import { launchSignedIn, server } from '../../../../dev/testing';
+import {
+  closeRuntime,
+  getAccount,
+  launchRuntime,
+  launchSignedIn,
+  server,
+} from '../../../../dev/testing';
 import {
   disconnectServer,
   getRequestBodies,
@@ -22,12 +28,13 @@ async function preparePanic(deviceSettings = {}, contacts = [LIA, PEDRO]) {
     position: { lat: -8.0631, lon: -34.8711 },
     ...deviceSettings,
   });
-  const { account } = await launchSignedIn({ device });
+  const { account, runtime } = await launchSignedIn({ device });
   await storeContacts(account, contacts);
   const countdown = account.getService(createPanicCountdown);
   await jest.advanceTimersByTimeAsync(0);
   return {
     device,
+    runtime,
     countdown,
     tracker: account.getService(createShareTracker),
     getTexts: () => device.getState().composedMessages,
@@ -240,4 +247,36 @@ test('a clock set back mid-countdown does not hold up the panic', async () => {
   await jest.advanceTimersByTimeAsync(2 * COUNTDOWN_MS);
 
   expect(getTexts()).toHaveLength(1);
+});
+
+describe('after a restart', () => {
+  async function restartApp({ device, runtime }, downtimeMs = MINUTE_MS) {
+    closeRuntime(runtime);
+    await jest.advanceTimersByTimeAsync(downtimeMs);
+    const account = getAccount(await launchRuntime(device));
+    account.getService(createPanicCountdown);
+    return account.getService(createShareTracker).getRunningShares();
+  }
+
+  test('an interrupted countdown starts its panic', async () => {
+    const panic = await preparePanic();
+    panic.countdown.start();
+
+    expect(await restartApp(panic)).toMatchObject([{ kind: 'panic' }]);
+  });
+
+  test('a cancelled countdown starts nothing', async () => {
+    const panic = await preparePanic();
+    panic.countdown.start();
+    panic.countdown.cancel();
+
+    expect(await restartApp(panic)).toEqual([]);
+  });
+
+  test('a countdown from over four hours ago starts nothing', async () => {
+    const panic = await preparePanic();
+    panic.countdown.start();
+
+    expect(await restartApp(panic, 5 * HOUR_MS)).toEqual([]);
+  });
 });

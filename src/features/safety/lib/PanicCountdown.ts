@@ -1,7 +1,12 @@
 import { createStore } from 'zustand';
 
-import { HOUR_MS, SECOND_MS } from '../../../lib/time';
+import { runDetached } from '../../../lib/logError';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../lib/time';
 import type { Account } from '../../../session/Account';
+import type {
+  StoredValue,
+  StoredValueDefinition,
+} from '../../../storage/StoredValue';
 import { createContactBook } from './ContactBook';
 import { getExpiryTime, PANIC_DURATION_MINUTES } from './shares';
 import { createShareTracker, type ShareTracker } from './ShareTracker';
@@ -12,7 +17,16 @@ const COUNTDOWN_MS = COUNTDOWN_SECONDS * SECOND_MS;
 /** A running panic keeps its link, which contacts may have open, while this much is left. */
 const MIN_REUSE_TIME_MS = HOUR_MS;
 
-/** Counts against a deadline, so a paused timer cannot lose a panic. */
+/** Epoch milliseconds; null while no countdown runs. */
+const storedDeadline: StoredValueDefinition<number | null> = {
+  name: 'panicDeadline',
+  initialValue: null,
+};
+
+/**
+ * Counts against a stored deadline, so that neither a paused timer nor a
+ * restart loses a panic.
+ */
 export class PanicCountdown {
   /** `secondsLeft` is null while no countdown runs. */
   readonly store = createStore<{ secondsLeft: number | null }>(() => ({
@@ -20,18 +34,20 @@ export class PanicCountdown {
   }));
 
   private readonly tracker: ShareTracker;
-  private deadline: number | null = null;
+  private readonly deadline: StoredValue<number | null>;
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly account: Account) {
     this.tracker = account.getService(createShareTracker);
+    this.deadline = account.storage.open(storedDeadline);
     account.onResume(() => this.tick());
     account.onClose(() => clearTimeout(this.tickTimer));
+    this.finishInterruptedCountdown();
   }
 
   start(): void {
-    if (this.deadline === null) {
-      this.deadline = Date.now() + COUNTDOWN_MS;
+    if (this.deadline.get() === null) {
+      this.setDeadline(Date.now() + COUNTDOWN_MS);
       this.tracker.setPanicPending(true);
       this.tick();
     }
@@ -39,18 +55,38 @@ export class PanicCountdown {
 
   cancel(): void {
     clearTimeout(this.tickTimer);
-    this.deadline = null;
+    this.setDeadline(null);
     this.tracker.setPanicPending(false);
     this.store.setState({ secondsLeft: null });
   }
 
-  private tick(): void {
-    if (this.deadline === null) {
+  /** Starts the panic unless it would have expired by now. */
+  private finishInterruptedCountdown(): void {
+    const deadline = this.deadline.get();
+    if (deadline === null) {
       return;
     }
-    // The clock may have been set back.
-    this.deadline = Math.min(this.deadline, Date.now() + COUNTDOWN_MS);
-    const remainingMs = this.deadline - Date.now();
+    if (Date.now() - deadline < PANIC_DURATION_MINUTES * MINUTE_MS) {
+      this.startPanic();
+    }
+    this.setDeadline(null);
+  }
+
+  private setDeadline(deadline: number | null): void {
+    runDetached('Storing the panic deadline', this.deadline.set(deadline));
+  }
+
+  private tick(): void {
+    const deadline = this.deadline.get();
+    if (deadline === null) {
+      return;
+    }
+    const remainingMs = deadline - Date.now();
+    if (remainingMs > COUNTDOWN_MS) {
+      // The clock was set back.
+      this.setDeadline(Date.now() + COUNTDOWN_MS);
+      return this.tick();
+    }
     if (remainingMs <= 0) {
       this.startPanic();
       this.cancel();
