@@ -33,6 +33,10 @@ export const storedContacts: StoredValueDefinition<ContactBookState> = {
   isUnsent: true,
 };
 
+export function getTrustedContacts(account: Account): StoredContact[] {
+  return account.storage.open(storedContacts).get().contacts;
+}
+
 /** The trusted contacts. A change applies on the device first and syncs later. */
 export class ContactBook {
   private readonly state: StoredValue<ContactBookState>;
@@ -47,7 +51,7 @@ export class ContactBook {
   }
 
   getContacts(): StoredContact[] {
-    return this.state.get().contacts;
+    return getTrustedContacts(this.account);
   }
 
   /** Why `phoneE164` cannot be added, in the member's words, or null. */

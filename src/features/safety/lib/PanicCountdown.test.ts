@@ -280,3 +280,17 @@ describe('after a restart', () => {
     expect(await restartApp(panic, 5 * HOUR_MS)).toEqual([]);
   });
 });
+
+test('a forced sign-out mid-countdown opens a text without a link', async () => {
+  const { countdown, runtime, getTexts } = await preparePanic();
+  countdown.start();
+
+  await runtime.session.signOut('expired');
+
+  expect(getTexts()).toEqual([
+    {
+      recipients: [LIA.phoneE164, PEDRO.phoneE164],
+      body: expect.stringMatching(/urgent help.*-8\.06310, -34\.87110$/s),
+    },
+  ]);
+});

@@ -7,8 +7,11 @@ import type {
   StoredValue,
   StoredValueDefinition,
 } from '../../../storage/StoredValue';
-import { createContactBook } from './ContactBook';
+import { composeText } from './composeText';
+import { getTrustedContacts } from './ContactBook';
+import { createPositionTracker } from './PositionTracker';
 import { getExpiryTime, PANIC_DURATION_MINUTES } from './shares';
+import { buildPanicTextWithoutLink } from './shareText';
 import { createShareTracker, type ShareTracker } from './ShareTracker';
 
 export const COUNTDOWN_SECONDS = 5;
@@ -41,7 +44,7 @@ export class PanicCountdown {
     this.tracker = account.getService(createShareTracker);
     this.deadline = account.storage.open(storedDeadline);
     account.onResume(() => this.tick());
-    account.onClose(() => clearTimeout(this.tickTimer));
+    account.onClose(() => this.handleAccountClose());
     this.finishInterruptedCountdown();
   }
 
@@ -70,6 +73,25 @@ export class PanicCountdown {
       this.startPanic();
     }
     this.setDeadline(null);
+  }
+
+  /** A session can end mid-countdown. The text needs none. */
+  private handleAccountClose(): void {
+    clearTimeout(this.tickTimer);
+    if (this.deadline.get() === null) {
+      return;
+    }
+    const { account } = this;
+    runDetached(
+      'Offering the panic text',
+      composeText(
+        account.gateways,
+        getTrustedContacts(account),
+        buildPanicTextWithoutLink(
+          account.getService(createPositionTracker).getFix(),
+        ),
+      ),
+    );
   }
 
   private setDeadline(deadline: number | null): void {
@@ -105,7 +127,7 @@ export class PanicCountdown {
   }
 
   private startPanic(): void {
-    const recipients = this.account.getService(createContactBook).getContacts();
+    const recipients = getTrustedContacts(this.account);
     const runningPanic = this.tracker
       .getRunningShares()
       .find(

@@ -5,6 +5,9 @@ import { getExpiryTime, type LocalShare } from './shares';
 // The texts use ASCII punctuation: one other character more than doubles the
 // number of SMS segments, each of which can fail on a weak signal.
 
+const PANIC_TEXT =
+  "I may need urgent help. If you can't reach me, call the police.";
+
 export const SAFE_TEXT = "I'm safe. I've stopped sharing my location.";
 
 interface ShareTextOptions {
@@ -26,9 +29,14 @@ export function buildShareText({
   ].join('\n');
 }
 
+/** For a panic that has no session to register a link with. */
+export function buildPanicTextWithoutLink(fix: LocationFix | null): string {
+  return `${PANIC_TEXT}\n${describePosition(fix)}`;
+}
+
 function describePurpose(share: LocalShare): string {
   if (share.kind === 'panic') {
-    return "I may need urgent help. If you can't reach me, call the police.";
+    return PANIC_TEXT;
   }
   return `I'm sharing my location with you for ${formatTimeLeft(getExpiryTime(share), Date.now())}.`;
 }
