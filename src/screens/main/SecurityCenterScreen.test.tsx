@@ -5,7 +5,9 @@ import { renderScreen, server } from '../../../dev/testing';
 import {
   disconnectServer,
   LIA,
+  PEDRO,
   serveSafetyRoutes,
+  storeContacts,
 } from '../../../dev/testing/safety';
 import { createShareTracker } from '../../features/safety/lib/ShareTracker';
 import { SecurityCenterScreen } from './SecurityCenterScreen';
@@ -169,4 +171,16 @@ test("another phone's share can be stopped", async () => {
   await pressText('Stop');
 
   expect(server.history.delete).toMatchObject([{ url: '/shares/remote' }]);
+});
+
+test('a panic’s text opens to the current trusted contacts', async () => {
+  const rendered = await renderSecurityCenter();
+  await startShare(rendered, 'panic');
+  await act(() => storeContacts(rendered.account, [PEDRO]));
+
+  await pressText('Open text');
+
+  expect(rendered.device.getState().composedMessages.at(-1)).toMatchObject({
+    recipients: [PEDRO.phoneE164],
+  });
 });

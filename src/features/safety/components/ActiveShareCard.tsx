@@ -90,7 +90,7 @@ export function ActiveShareCard({ share }: { share: LocalShare }) {
             variant="secondary"
             size="sm"
             style={styles.action}
-            onPress={() => tracker.renewText(share.id, share.recipients)}
+            onPress={() => tracker.renewText(share)}
           />
         )}
         <Button

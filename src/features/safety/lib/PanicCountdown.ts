@@ -127,7 +127,6 @@ export class PanicCountdown {
   }
 
   private startPanic(): void {
-    const recipients = getTrustedContacts(this.account);
     const runningPanic = this.tracker
       .getRunningShares()
       .find(
@@ -136,12 +135,12 @@ export class PanicCountdown {
           getExpiryTime(share) - Date.now() >= MIN_REUSE_TIME_MS,
       );
     if (runningPanic) {
-      this.tracker.renewText(runningPanic.id, recipients);
+      this.tracker.renewText(runningPanic);
     } else {
       this.tracker.startShare({
         kind: 'panic',
         durationMinutes: PANIC_DURATION_MINUTES,
-        recipients,
+        recipients: getTrustedContacts(this.account),
       });
     }
     this.account.gateways.haptics.trigger('warning');

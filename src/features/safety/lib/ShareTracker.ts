@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { TrustedContact } from '../../../api/safety';
 import type { BackgroundNotice } from '../../../gateways';
 import { runDetached } from '../../../lib/logError';
 import type { Account } from '../../../session/Account';
 import type { StoredValue } from '../../../storage/StoredValue';
-import { getEmergencyNumbers } from './emergencyNumbers';
 import { composeText } from './composeText';
+import { getTrustedContacts } from './ContactBook';
+import { getEmergencyNumbers } from './emergencyNumbers';
 import { createPositionTracker, type PositionTracker } from './PositionTracker';
 import {
   createShareToken,
@@ -99,10 +99,14 @@ export class ShareTracker {
     this.offerPendingTexts();
   }
 
-  /** Offers a running share's text again, to `recipients`. */
-  renewText(shareId: string, recipients: TrustedContact[]): void {
+  /** Offers the text again. A panic's goes to the current trusted contacts. */
+  renewText(share: LocalShare): void {
+    const recipients =
+      share.kind === 'panic'
+        ? getTrustedContacts(this.account)
+        : share.recipients;
     this.updateShares(
-      patchShare(shareId, { recipients, textStatus: 'notOffered' }),
+      patchShare(share.id, { recipients, textStatus: 'notOffered' }),
     );
     this.offerPendingTexts();
   }
