@@ -184,3 +184,26 @@ test('a panic’s text opens to the current trusted contacts', async () => {
     recipients: [PEDRO.phoneE164],
   });
 });
+
+test('Stop Panic ends every running panic', async () => {
+  const rendered = await renderSecurityCenter();
+  await startShare(rendered, 'panic');
+  await startShare(rendered, 'panic');
+  await act(async () => fireEvent.press(screen.getAllByText('Stop')[0]));
+
+  await pressText('Stop Panic');
+
+  expect(
+    rendered.account.getService(createShareTracker).getRunningShares(),
+  ).toEqual([]);
+});
+
+test('Stop says when another share is still running', async () => {
+  const rendered = await renderSecurityCenter();
+  await startShare(rendered);
+  await startShare(rendered);
+
+  await act(async () => fireEvent.press(screen.getAllByText('Stop')[0]));
+
+  expect(screen.getByText(/^Another share is still running/)).toBeOnTheScreen();
+});

@@ -20,19 +20,29 @@ export function useStopShare(): (share: LocalShare) => Promise<void> {
         icon: Siren,
         isDestructive: true,
         title: 'Stop Panic?',
-        message: 'Your contacts will no longer see where you are.',
+        message: 'Its link will no longer show where you are.',
         confirmLabel: 'Stop Panic',
         cancelLabel: 'Keep sharing',
       }));
     if (!isConfirmed) {
       return;
     }
-    account.getService(createShareTracker).stopShare(share.id);
+    const tracker = account.getService(createShareTracker);
+    if (share.kind === 'panic') {
+      tracker.stopShares('panic');
+    } else {
+      tracker.stopShare(share.id);
+    }
+    const isStillSharing = tracker.getRunningShares().length > 0;
 
     const isTextRequested = await dialogs.confirm({
       icon: ShieldCheck,
-      title: 'You’ve stopped sharing',
-      message: 'Let your contacts know that you’re all right.',
+      title: isStillSharing
+        ? 'You’ve stopped this one'
+        : 'You’ve stopped sharing',
+      message: isStillSharing
+        ? 'Another share is still running, and its link shows where you are.'
+        : 'Let your contacts know that you’re all right.',
       confirmLabel: 'Text “I’m safe”',
       cancelLabel: 'Not now',
     });

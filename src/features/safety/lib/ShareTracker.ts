@@ -54,7 +54,7 @@ export class ShareTracker {
     account.onClose(this.shares.subscribe(() => this.reconcile()));
     account.onClose(this.positions.store.subscribe(() => this.expireShares()));
     account.onClose(
-      backgroundLocation.onStopRequest(() => this.stopPlainShares()),
+      backgroundLocation.onStopRequest(() => this.stopShares('share')),
     );
     account.onClose(() => clearTimeout(this.expiryTimer));
     account.onResume(() => {
@@ -116,6 +116,12 @@ export class ShareTracker {
     this.uploader.requestSync();
   }
 
+  stopShares(kind: LocalShare['kind']): void {
+    this.getRunningShares()
+      .filter(share => share.kind === kind)
+      .forEach(share => this.stopShare(share.id));
+  }
+
   buildText(share: LocalShare): string {
     return buildShareText({
       share,
@@ -146,12 +152,6 @@ export class ShareTracker {
         patchShare(share.id, { textStatus: 'composerUnavailable' }),
       );
     }
-  }
-
-  private stopPlainShares(): void {
-    this.getRunningShares()
-      .filter(share => share.kind === 'share')
-      .forEach(share => this.stopShare(share.id));
   }
 
   private expireShares(): void {

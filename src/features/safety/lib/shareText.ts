@@ -8,7 +8,7 @@ import { getExpiryTime, type LocalShare } from './shares';
 const PANIC_TEXT =
   "I may need urgent help. If you can't reach me, call the police.";
 
-export const SAFE_TEXT = "I'm safe. I've stopped sharing my location.";
+export const SAFE_TEXT = "I'm safe. I've turned off that location link.";
 
 interface ShareTextOptions {
   share: LocalShare;
