@@ -207,3 +207,11 @@ test('Stop says when another share is still running', async () => {
 
   expect(screen.getByText(/^Another share is still running/)).toBeOnTheScreen();
 });
+
+test('an active share says when its link shows an old position', async () => {
+  await startShare(await renderSecurityCenter({ fixAgeSeconds: 40 * 60 }));
+
+  expect(
+    await screen.findByText('The link shows where you were 40 min ago.'),
+  ).toBeOnTheScreen();
+});

@@ -91,7 +91,7 @@ export class ShareTracker {
       startedAt: Date.now(),
       status: 'running',
       isRegistered: false,
-      locationSentAt: null,
+      lastUpload: null,
       textStatus: 'notOffered',
     };
     this.updateShares(shares => [share, ...shares]);

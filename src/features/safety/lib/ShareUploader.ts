@@ -114,7 +114,9 @@ export class ShareUploader {
     }
     this.sentFixes.set(shareId, fix);
     await this.shares.update(
-      patchShare(shareId, { locationSentAt: Date.now() }),
+      patchShare(shareId, {
+        lastUpload: { sentAt: Date.now(), recordedAt: fix.recordedAt },
+      }),
     );
   }
 

@@ -20,7 +20,7 @@ interface DeliveryContext {
 
 /** Says only what the server has confirmed. */
 export function describeDelivery(
-  { isRegistered, locationSentAt }: LocalShare,
+  { isRegistered, lastUpload }: LocalShare,
   { now, isOnline, isLocationAllowed }: DeliveryContext,
 ): { message: string; isHealthy: boolean } {
   if (!isRegistered) {
@@ -29,17 +29,20 @@ export function describeDelivery(
       : 'You’re offline. The link starts working when you reconnect.';
     return { message, isHealthy: false };
   }
-  if (locationSentAt === null) {
+  if (lastUpload === null) {
     const message = isLocationAllowed
       ? 'The link has no position yet.'
       : 'The link has no position, because location is off.';
     return { message, isHealthy: false };
   }
-  const elapsedMs = now - locationSentAt;
-  const message = `Link last updated ${formatElapsed(elapsedMs)}.`;
+  const fixAgeMs = now - lastUpload.recordedAt;
+  const isStale = fixAgeMs >= STALE_AFTER_MS;
+  const message = isStale
+    ? `The link shows where you were ${formatElapsed(fixAgeMs)}.`
+    : `Link last updated ${formatElapsed(now - lastUpload.sentAt)}.`;
   return {
     message: isOnline ? message : `You’re offline. ${message}`,
-    isHealthy: isOnline && elapsedMs < STALE_AFTER_MS,
+    isHealthy: isOnline && !isStale,
   };
 }
 

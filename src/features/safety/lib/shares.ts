@@ -15,12 +15,13 @@ export interface LocalShare extends Pick<
   'id' | 'token' | 'kind' | 'durationMinutes' | 'policeNumber'
 > {
   recipients: TrustedContact[];
-  /** Epoch milliseconds on the device's clock, as is `locationSentAt`. */
+  /** Epoch milliseconds on the device's clock, as are the times of `lastUpload`. */
   startedAt: number;
   /** `stopped` lasts until the server has confirmed the stop. */
   status: 'running' | 'stopped' | 'expired';
   isRegistered: boolean;
-  locationSentAt: number | null;
+  /** The last position that the server accepted. */
+  lastUpload: { sentAt: number; recordedAt: number } | null;
   /** What happened when the app last offered the text. */
   textStatus: 'notOffered' | 'composerOpened' | 'composerUnavailable';
 }
