@@ -25,7 +25,7 @@ export function serveSafetyRoutes(initialContacts: TrustedContact[] = []) {
     return [204];
   });
   server.onGet('/shares').reply(200, { results: [], nextCursor: null });
-  server.onPost('/shares').reply(201);
+  server.onPost('/shares').reply(201, { active: true, remainingSeconds: 0 });
   server.onPut(/shares/).reply(204);
   server.onDelete(/shares/).reply(204);
 }

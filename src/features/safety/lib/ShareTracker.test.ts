@@ -13,7 +13,7 @@ import {
   reconnectServer,
   serveSafetyRoutes,
 } from '../../../../dev/testing/safety';
-import { MINUTE_MS } from '../../../lib/time';
+import { DAY_MS, MINUTE_MS } from '../../../lib/time';
 import { createShareToken, storedShares } from './shares';
 import { createShareTracker } from './ShareTracker';
 
@@ -184,4 +184,14 @@ test('tracking starts when location is allowed during a share', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(getRequestBodies('put', LOCATION_URL)).toHaveLength(1);
+});
+
+test('a clock corrected forward does not end a registered panic', async () => {
+  const { tracker } = await startShare({ kind: 'panic' });
+  server.onPost('/shares').reply(201, { active: true, remainingSeconds: 600 });
+
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(tracker.getRunningShares()).toHaveLength(1);
 });

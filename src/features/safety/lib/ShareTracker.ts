@@ -14,6 +14,7 @@ import {
   isRunning,
   patchShare,
   storedShares,
+  updateShares,
   type LocalShare,
 } from './shares';
 import { buildShareText } from './shareText';
@@ -94,7 +95,7 @@ export class ShareTracker {
       lastUpload: null,
       textStatus: 'notOffered',
     };
-    this.updateShares(shares => [share, ...shares]);
+    updateShares(this.account, shares => [share, ...shares]);
     this.uploader.requestSync();
     this.offerPendingTexts();
   }
@@ -105,14 +106,15 @@ export class ShareTracker {
       share.kind === 'panic'
         ? getTrustedContacts(this.account)
         : share.recipients;
-    this.updateShares(
+    updateShares(
+      this.account,
       patchShare(share.id, { recipients, textStatus: 'notOffered' }),
     );
     this.offerPendingTexts();
   }
 
   stopShare(shareId: string): void {
-    this.updateShares(patchShare(shareId, { status: 'stopped' }));
+    updateShares(this.account, patchShare(shareId, { status: 'stopped' }));
     this.uploader.requestSync();
   }
 
@@ -141,14 +143,18 @@ export class ShareTracker {
   }
 
   private async offerText(share: LocalShare): Promise<void> {
-    this.updateShares(patchShare(share.id, { textStatus: 'composerOpened' }));
+    updateShares(
+      this.account,
+      patchShare(share.id, { textStatus: 'composerOpened' }),
+    );
     const isOpened = await composeText(
       this.account.gateways,
       share.recipients,
       this.buildText(share),
     );
     if (!isOpened) {
-      this.updateShares(
+      updateShares(
+        this.account,
         patchShare(share.id, { textStatus: 'composerUnavailable' }),
       );
     }
@@ -157,7 +163,7 @@ export class ShareTracker {
   private expireShares(): void {
     for (const share of this.shares.get()) {
       if (share.status === 'running' && !isRunning(share)) {
-        this.updateShares(patchShare(share.id, { status: 'expired' }));
+        updateShares(this.account, patchShare(share.id, { status: 'expired' }));
         this.uploader.requestSync();
       }
     }
@@ -185,11 +191,6 @@ export class ShareTracker {
       return NOTICES.countdown;
     }
     return shares.length > 0 ? NOTICES.share : null;
-  }
-
-  /** A full disk must not hold up a share, which keeps running from memory. */
-  private updateShares(update: (shares: LocalShare[]) => LocalShare[]): void {
-    runDetached('Storing location shares', this.shares.update(update));
   }
 }
 

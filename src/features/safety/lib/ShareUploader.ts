@@ -3,17 +3,27 @@ import {
   createShare,
   deleteShare,
   updateShareLocation,
+  type ServerShare,
 } from '../../../api/safety';
 import type { LocationFix } from '../../../gateways';
-import { SECOND_MS } from '../../../lib/time';
+import { MINUTE_MS, SECOND_MS } from '../../../lib/time';
 import type { Account } from '../../../session/Account';
 import type { StoredValue } from '../../../storage/StoredValue';
 import { createPositionTracker, type PositionTracker } from './PositionTracker';
-import { isRunning, patchShare, storedShares, type LocalShare } from './shares';
+import {
+  isRunning,
+  patchShare,
+  storedShares,
+  updateShares,
+  type LocalShare,
+} from './shares';
 import { SyncLoop } from './SyncLoop';
 
 /** Just under two of Android's 5 s fix intervals. */
-export const LOCATION_UPLOAD_INTERVAL_MS = 9 * SECOND_MS;
+const LOCATION_UPLOAD_INTERVAL_MS = 9 * SECOND_MS;
+
+/** The server's expiry trails the device's by the registration's latency. */
+const EXPIRY_TOLERANCE_MS = MINUTE_MS;
 
 /** Brings the server up to date with the stored shares and the position. */
 export class ShareUploader {
@@ -59,19 +69,45 @@ export class ShareUploader {
   }
 
   private async synchronizeShare(share: LocalShare): Promise<void> {
-    const hasEnded = !isRunning(share);
     if (share.status === 'stopped') {
       await deleteShare(this.account.http, share.id);
+      // It registers too, so that its link says "ended", not "waiting".
+      if (!share.isRegistered) {
+        await this.registerShare(share);
+      }
+      this.forgetShare(share.id);
+    } else if (isRunning(share)) {
+      if (!share.isRegistered) {
+        await this.registerShare(share);
+      }
+      await this.uploadFix(share.id);
+    } else {
+      await this.confirmExpiry(share);
     }
-    // An ended share registers too, so that its link says "ended", not "waiting".
-    if (!share.isRegistered) {
-      await this.registerShare(share);
-    }
-    await (hasEnded ? this.forgetShare(share.id) : this.uploadFix(share.id));
   }
 
-  private async registerShare(share: LocalShare): Promise<void> {
-    await createShare(this.account.http, {
+  /** The device's clock may have jumped forward, so the server's decides. */
+  private async confirmExpiry(share: LocalShare): Promise<void> {
+    const { active, remainingSeconds } = await this.registerShare(share);
+    if (this.findShare(share.id)?.status === 'stopped') {
+      return;
+    }
+    const remainingMs = remainingSeconds * SECOND_MS;
+    if (active && remainingMs > EXPIRY_TOLERANCE_MS) {
+      const startedAt =
+        Date.now() + remainingMs - share.durationMinutes * MINUTE_MS;
+      updateShares(
+        this.account,
+        patchShare(share.id, { status: 'running', startedAt }),
+      );
+    } else {
+      this.forgetShare(share.id);
+    }
+  }
+
+  /** Idempotent: for a registered share it only returns the server's state. */
+  private async registerShare(share: LocalShare): Promise<ServerShare> {
+    const serverShare = await createShare(this.account.http, {
       id: share.id,
       token: share.token,
       kind: share.kind,
@@ -80,14 +116,15 @@ export class ShareUploader {
       contactIds: share.recipients.map(contact => contact.id),
       policeNumber: share.policeNumber,
     });
-    await this.shares.update(patchShare(share.id, { isRegistered: true }));
+    updateShares(this.account, patchShare(share.id, { isRegistered: true }));
+    return serverShare;
   }
 
   private async uploadFix(shareId: string): Promise<void> {
     const { http, gateways } = this.account;
     const batteryPercent = await gateways.deviceInfo.getBatteryPercent();
     const fix = this.positions.getFix();
-    const share = this.shares.get().find(({ id }) => id === shareId);
+    const share = this.findShare(shareId);
     // The member may have pressed Stop while the share was registering.
     if (
       !fix ||
@@ -113,16 +150,21 @@ export class ShareUploader {
       throw error;
     }
     this.sentFixes.set(shareId, fix);
-    await this.shares.update(
+    updateShares(
+      this.account,
       patchShare(shareId, {
         lastUpload: { sentAt: Date.now(), recordedAt: fix.recordedAt },
       }),
     );
   }
 
-  private forgetShare(shareId: string): Promise<void> {
+  private findShare(shareId: string): LocalShare | undefined {
+    return this.shares.get().find(({ id }) => id === shareId);
+  }
+
+  private forgetShare(shareId: string): void {
     this.sentFixes.delete(shareId);
-    return this.shares.update(shares =>
+    updateShares(this.account, shares =>
       shares.filter(share => share.id !== shareId),
     );
   }

@@ -1,6 +1,8 @@
 import type { TrustedContact } from '../../../api/safety';
 import type { Schemas } from '../../../api/types';
+import { runDetached } from '../../../lib/logError';
 import { MINUTE_MS } from '../../../lib/time';
+import type { Account } from '../../../session/Account';
 import type { StoredValueDefinition } from '../../../storage/StoredValue';
 
 type NewShare = Schemas['CreateShareRequest'];
@@ -17,7 +19,7 @@ export interface LocalShare extends Pick<
   recipients: TrustedContact[];
   /** Epoch milliseconds on the device's clock, as are the times of `lastUpload`. */
   startedAt: number;
-  /** `stopped` lasts until the server has confirmed the stop. */
+  /** `stopped` and `expired` last until the server has confirmed them. */
   status: 'running' | 'stopped' | 'expired';
   isRegistered: boolean;
   /** The last position that the server accepted. */
@@ -31,6 +33,17 @@ export const storedShares: StoredValueDefinition<LocalShare[]> = {
   initialValue: [],
   isUnsent: true,
 };
+
+/** A full disk must not hold up a share, which keeps running from memory. */
+export function updateShares(
+  account: Account,
+  update: (shares: LocalShare[]) => LocalShare[],
+): void {
+  runDetached(
+    'Storing location shares',
+    account.storage.open(storedShares).update(update),
+  );
+}
 
 export function getExpiryTime(share: LocalShare): number {
   return share.startedAt + share.durationMinutes * MINUTE_MS;
