@@ -1715,6 +1715,7 @@ components:
       - not_authenticated
       - invalid_credentials
       - account_banned
+      - account_deleted
       - account_ineligible
       - profile_required
       - not_found

@@ -36,11 +36,15 @@ def issue_tokens(session: Session) -> TokenPair:
 
 def authenticate_access_token(raw_token: str, users: QuerySet[User] = ALL_USERS) -> Credentials:
     """Verify `raw_token` in one query. Raises `not_authenticated` or `account_banned`."""
-    return _authenticate_token(AccessToken, raw_token, users)
+    return _load_credentials(_decode_token(AccessToken, raw_token), users)
 
 
 def authenticate_refresh_token(raw_token: str) -> Credentials:
-    return _authenticate_token(RefreshToken, raw_token, ALL_USERS)
+    """Also raises `account_deleted`, on which a phone erases what it stores for the account."""
+    token = _decode_token(RefreshToken, raw_token)
+    if not User.objects.filter(id=token["sub"], deleted_at=None).exists():
+        raise ApiError(ErrorCode.ACCOUNT_DELETED)
+    return _load_credentials(token, ALL_USERS)
 
 
 def get_session_user(
@@ -56,13 +60,14 @@ def get_session_user(
     raise ApiError(ErrorCode.ACCOUNT_BANNED if is_banned else ErrorCode.NOT_AUTHENTICATED)
 
 
-def _authenticate_token(
-    token_class: type[Token], raw_token: str, users: QuerySet[User]
-) -> Credentials:
+def _decode_token(token_class: type[Token], raw_token: str) -> Token:
     try:
-        token = token_class(raw_token)  # type: ignore[arg-type]
+        return token_class(raw_token)  # type: ignore[arg-type]
     except (TokenError, UnicodeError) as error:
         raise ApiError(ErrorCode.NOT_AUTHENTICATED) from error
+
+
+def _load_credentials(token: Token, users: QuerySet[User]) -> Credentials:
     session_id = UUID(token["sid"])
     return Credentials(
         user=get_session_user(session_id=session_id, user_id=token["sub"], users=users),

@@ -14,6 +14,7 @@ class ErrorCode(models.TextChoices):
     NOT_AUTHENTICATED = "not_authenticated", "The token is missing, expired or revoked."
     INVALID_CREDENTIALS = "invalid_credentials", "The email address or password is incorrect."
     ACCOUNT_BANNED = "account_banned", "The account is banned."
+    ACCOUNT_DELETED = "account_deleted", "The account is deleted."
     ACCOUNT_INELIGIBLE = "account_ineligible", "The account does not meet the minimum age."
     PROFILE_REQUIRED = "profile_required", "The account has no profile."
     NOT_FOUND = "not_found", "The resource does not exist."
@@ -70,6 +71,7 @@ _HTTP_STATUSES = {
     ErrorCode.INVALID_CREDENTIALS: 400,
     ErrorCode.IMAGE_UNSUPPORTED: 400,
     ErrorCode.NOT_AUTHENTICATED: 401,
+    ErrorCode.ACCOUNT_DELETED: 401,
     ErrorCode.ACCOUNT_BANNED: 403,
     ErrorCode.ACCOUNT_INELIGIBLE: 403,
     ErrorCode.PROFILE_REQUIRED: 403,

@@ -44,7 +44,7 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
     response = Response(error.to_dict(), status=error.http_status)
     if error.retry_after_seconds is not None:
         response["Retry-After"] = error.retry_after_seconds
-    if error.code == ErrorCode.NOT_AUTHENTICATED:
+    if error.http_status == 401:
         response["WWW-Authenticate"] = "Bearer"
     return response
 

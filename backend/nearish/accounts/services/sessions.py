@@ -85,7 +85,7 @@ def sign_out(*, refresh: str) -> None:
     try:
         credentials = authenticate_refresh_token(refresh)
     except ApiError as error:
-        if error.code == ErrorCode.NOT_AUTHENTICATED:
+        if error.code in (ErrorCode.NOT_AUTHENTICATED, ErrorCode.ACCOUNT_DELETED):
             return
         raise
     user, session_id = credentials.user, credentials.session_id

@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from nearish.accounts.models import Session
+from nearish.accounts.services.lifecycle import delete_account, purge_account
 from nearish.accounts.tasks import delete_expired_credentials
 from nearish.accounts.tests.factories import UserFactory
 from nearish.accounts.tests.helpers import get_error, get_me, reset_password, sign_in
@@ -101,6 +102,21 @@ def test_sign_out_ends_only_its_own_session(anonymous_client, client, tokens):
 
 def test_sign_out_is_idempotent(anonymous_client, tokens):
     assert [sign_out(anonymous_client, tokens).status_code for _ in range(2)] == [204, 204]
+
+
+def test_sign_out_after_deletion_succeeds(anonymous_client, user, tokens):
+    delete_account(user=user)
+
+    assert sign_out(anonymous_client, tokens).status_code == 204
+
+
+@pytest.mark.parametrize("is_purged", [False, True])
+def test_refresh_reports_a_deleted_account(anonymous_client, user, tokens, is_purged):
+    delete_account(user=user)
+    if is_purged:
+        purge_account(user_id=user.id)
+
+    assert get_error(refresh_tokens(anonymous_client, tokens)) == (401, "account_deleted")
 
 
 def test_reset_ends_other_sessions(anonymous_client, client, user):
