@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import {
   closeRuntime,
   getAccount,
@@ -7,6 +9,7 @@ import {
 } from '../../../../dev/testing';
 import {
   disconnectServer,
+  getRequestBodies,
   LIA,
   PEDRO,
   reconnectServer,
@@ -98,4 +101,20 @@ test('a sixth contact is refused', async () => {
   );
 
   expect(contactBook.findRefusal(LIA.phoneE164)).toMatch('Remove one');
+});
+
+test('a contact that cannot be stored still reaches the server', async () => {
+  const { contactBook } = await openContactBook([]);
+  jest
+    .mocked(AsyncStorage.setItem)
+    .mockRejectedValueOnce(new Error('Disk full'));
+
+  await expect(
+    contactBook.addContact('Pedro', PEDRO.phoneE164),
+  ).rejects.toThrow();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getRequestBodies('post', /contacts/)).toMatchObject([
+    { name: 'Pedro' },
+  ]);
 });

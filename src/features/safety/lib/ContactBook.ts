@@ -66,7 +66,8 @@ export class ContactBook {
       : null;
   }
 
-  async addContact(name: string, phoneE164: string): Promise<void> {
+  /** Rejects when the device could not store the change, which syncs anyway. */
+  addContact(name: string, phoneE164: string): Promise<void> {
     const contact = {
       id: createUuid(),
       name: Array.from(name.replace(/\s+/g, ' ').trim())
@@ -75,16 +76,18 @@ export class ContactBook {
       phoneE164,
       isSynced: false,
     };
-    await this.updateContacts(contacts => [...contacts, contact]);
+    const write = this.updateContacts(contacts => [...contacts, contact]);
     this.syncLoop.requestRun();
+    return write;
   }
 
-  async removeContact(contactId: string): Promise<void> {
-    await this.state.update(({ contacts, removedIds }) => ({
+  removeContact(contactId: string): Promise<void> {
+    const write = this.state.update(({ contacts, removedIds }) => ({
       contacts: contacts.filter(contact => contact.id !== contactId),
       removedIds: [...removedIds, contactId],
     }));
     this.syncLoop.requestRun();
+    return write;
   }
 
   /** Removals go first, because they make room under the server's limit. */
