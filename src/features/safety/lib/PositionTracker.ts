@@ -40,6 +40,7 @@ export class PositionTracker {
     account.onClose(
       account.permissions.store.subscribe(() => this.reconcile()),
     );
+    account.onClose(account.me.subscribe(() => this.reconcile()));
     account.onClose(() => {
       this.isClosed = true;
       this.reconcile();
@@ -60,7 +61,9 @@ export class PositionTracker {
   private reconcile(): void {
     const { appState, location } = this.account.gateways;
     const permission = this.account.permissions.getStatus('location');
-    const canTrack = !this.isClosed && allowsLocation(permission);
+    // The server takes no position from a suspended member, who has no Stop.
+    const isActive = this.account.me.get().status === 'active';
+    const canTrack = !this.isClosed && isActive && allowsLocation(permission);
     this.showNotice(canTrack ? this.requestedNotice : null);
 
     if (canTrack && (appState.isForeground() || this.shownNotice)) {

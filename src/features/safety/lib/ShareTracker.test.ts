@@ -195,3 +195,11 @@ test('a clock corrected forward does not end a registered panic', async () => {
 
   expect(tracker.getRunningShares()).toHaveLength(1);
 });
+
+test('a suspension ends background tracking', async () => {
+  const { account, device } = await startShare({ kind: 'panic' });
+
+  account.handleApiError({ code: 'account_ineligible' });
+
+  expect(device.getState().backgroundNotice).toBeNull();
+});
