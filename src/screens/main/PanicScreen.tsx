@@ -23,7 +23,15 @@ export function PanicScreen({ navigation }: MainScreenProps<'Panic'>) {
   const isOver = secondsLeft === null && !panic;
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => countdown.cancel()),
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        // A notification press navigates; only Cancel and Back end a countdown.
+        if (countdown.isRunning() && event.data.action.type === 'NAVIGATE') {
+          event.preventDefault();
+        } else {
+          countdown.cancel();
+        }
+      }),
     [countdown, navigation],
   );
 

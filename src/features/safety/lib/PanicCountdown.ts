@@ -48,8 +48,12 @@ export class PanicCountdown {
     this.finishInterruptedCountdown();
   }
 
+  isRunning(): boolean {
+    return this.deadline.get() !== null;
+  }
+
   start(): void {
-    if (this.deadline.get() === null) {
+    if (!this.isRunning()) {
       this.setDeadline(Date.now() + COUNTDOWN_MS);
       this.tracker.setPanicPending(true);
       this.tick();
@@ -78,7 +82,7 @@ export class PanicCountdown {
   /** A session can end mid-countdown. The text needs none. */
   private handleAccountClose(): void {
     clearTimeout(this.tickTimer);
-    if (this.deadline.get() === null) {
+    if (!this.isRunning()) {
       return;
     }
     const { account } = this;
