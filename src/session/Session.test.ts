@@ -127,6 +127,25 @@ test('a slow /me response does not undo a confirmed change', async () => {
   expect(account.me.get().hidden).toBe(true);
 });
 
+test('two sign-ins at once open one account', async () => {
+  server.onGet('/me').reply(200, buildMe());
+  const { session } = await launchRuntime();
+  const listener = jest.fn();
+  session.store.subscribe(listener);
+
+  await Promise.all([session.signIn(TEST_TOKENS), session.signIn(NEW_TOKENS)]);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a late second sign-in keeps the open account', async () => {
+  const { account, runtime } = await launchSignedIn();
+
+  await runtime.session.signIn(NEW_TOKENS);
+
+  expect(getAccount(runtime)).toBe(account);
+});
+
 describe('signing out', () => {
   beforeEach(() => server.onPost('/auth/logout').reply(204));
 

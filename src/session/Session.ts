@@ -27,6 +27,7 @@ export class Session {
   }));
 
   private readonly credentials: CredentialStore;
+  private pendingSignIn: Promise<void> | null = null;
 
   constructor(
     private readonly device: Device,
@@ -53,11 +54,18 @@ export class Session {
     }
   }
 
+  /**
+   * A form submitted twice opens one account: a replaced one would never close,
+   * and its services would keep running after sign-out.
+   */
   async signIn(tokens: TokenPair): Promise<void> {
-    const me = await fetchMe(this.publicHttp, tokens.access);
-    const storage = await ScopedStorage.loadForAccount(me.id);
-    await this.credentials.save({ accountId: me.id, tokens });
-    this.openAccount(me, storage, tokens);
+    if (this.store.getState().account) {
+      return;
+    }
+    this.pendingSignIn ??= this.loadAccount(tokens).finally(() => {
+      this.pendingSignIn = null;
+    });
+    await this.pendingSignIn;
   }
 
   /** Works offline: the server is told once it can be reached. */
@@ -84,6 +92,13 @@ export class Session {
     if (!isForced) {
       await imagePicker.deleteAllImages();
     }
+  }
+
+  private async loadAccount(tokens: TokenPair): Promise<void> {
+    const me = await fetchMe(this.publicHttp, tokens.access);
+    const storage = await ScopedStorage.loadForAccount(me.id);
+    await this.credentials.save({ accountId: me.id, tokens });
+    this.openAccount(me, storage, tokens);
   }
 
   private openAccount(
