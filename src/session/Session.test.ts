@@ -180,6 +180,17 @@ describe('signing out', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
+  test('erases the data even when the keystore fails', async () => {
+    const { device, runtime } = await launchSignedIn();
+    jest
+      .spyOn(device.gateways.secureStorage, 'removeItem')
+      .mockRejectedValue(new Error('Keystore unavailable'));
+
+    await runtime.session.signOut('requested');
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
   test('offline revokes the session after reconnecting', async () => {
     const { device, runtime } = await launchSignedIn();
     device.update({ isOnline: false });

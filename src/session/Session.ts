@@ -5,7 +5,7 @@ import type { HttpClient } from '../api/httpClient';
 import { fetchMe, refreshTokens } from '../api/session';
 import { TokenManager } from '../api/TokenManager';
 import type { Me, TokenPair } from '../api/types';
-import { runDetached } from '../lib/logError';
+import { logError, runDetached } from '../lib/logError';
 import { ScopedStorage } from '../storage/ScopedStorage';
 import { Account, storedMe, type Device } from './Account';
 import { CredentialStore } from './credentials';
@@ -76,22 +76,31 @@ export class Session {
     }
     account.close();
     this.store.setState({ account: null, signOutReason: reason });
-    await this.credentials.remove();
-    if (reason === 'requested') {
-      await this.credentials.queueRevocation(account.tokens.getRefreshToken());
-      this.sendRevocations();
-    }
 
     const { imagePicker, notifications } = this.device.gateways;
     const isForced = reason === 'expired' || reason === 'banned';
-    await account.storage.erase({ keepUnsent: isForced });
-    if (reason === 'deleted') {
-      await account.eraseLastingData();
-    }
-    await notifications.cancelAllNotifications();
+    // The steps are independent, so that one failure leaves no other undone.
+    const steps = [
+      this.credentials.remove(),
+      account.storage.erase({ keepUnsent: isForced }),
+      notifications.cancelAllNotifications(),
+    ];
     if (!isForced) {
-      await imagePicker.deleteAllImages();
+      steps.push(imagePicker.deleteAllImages());
     }
+    if (reason === 'requested') {
+      steps.push(this.revokeSession(account));
+    } else if (reason === 'deleted') {
+      steps.push(account.eraseLastingData());
+    }
+    await Promise.all(
+      steps.map(step => step.catch(error => logError('Signing out', error))),
+    );
+  }
+
+  private async revokeSession(account: Account): Promise<void> {
+    await this.credentials.queueRevocation(account.tokens.getRefreshToken());
+    this.sendRevocations();
   }
 
   private async loadAccount(tokens: TokenPair): Promise<void> {
