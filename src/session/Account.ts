@@ -15,6 +15,7 @@ import type {
 } from '../storage/StoredValue';
 import type { PermissionMonitor } from './PermissionMonitor';
 import { createQueryClient } from './queryClient';
+import { subscribeToResume } from './resume';
 
 /** What exists whether or not a member is signed in. */
 export interface Device {
@@ -115,10 +116,7 @@ export class Account implements Device {
 
   /** Calls `listener` on each return to the foreground or to the network. */
   onResume(listener: () => void): void {
-    const { appState, connectivity } = this.gateways;
-    for (const source of [appState, connectivity]) {
-      this.onClose(source.onChange(isActive => isActive && listener()));
-    }
+    this.onClose(subscribeToResume(this.gateways, listener));
   }
 
   onClose(cleanup: () => void): void {

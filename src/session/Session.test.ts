@@ -191,6 +191,18 @@ describe('signing out', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
+  test('repeats a failed revocation on return to the foreground', async () => {
+    const { device, runtime } = await launchSignedIn();
+    server.onPost('/auth/logout').timeout();
+    await runtime.session.signOut('requested');
+    await waitFor(() => expect(server.history.post).toHaveLength(1));
+
+    device.update({ isForeground: false });
+    device.update({ isForeground: true });
+
+    await waitFor(() => expect(server.history.post).toHaveLength(2));
+  });
+
   test('offline revokes the session after reconnecting', async () => {
     const { device, runtime } = await launchSignedIn();
     device.update({ isOnline: false });

@@ -9,6 +9,7 @@ import { logError, runDetached } from '../lib/logError';
 import { ScopedStorage } from '../storage/ScopedStorage';
 import { Account, storedMe, type Device } from './Account';
 import { CredentialStore } from './credentials';
+import { subscribeToResume } from './resume';
 
 /** `expired` and `banned` are forced, and keep what is unsent. */
 export type SignOutReason = 'requested' | 'deleted' | 'expired' | 'banned';
@@ -34,9 +35,7 @@ export class Session {
     private readonly publicHttp: HttpClient,
   ) {
     this.credentials = new CredentialStore(device.gateways.secureStorage);
-    device.gateways.connectivity.onChange(
-      isOnline => isOnline && this.sendRevocations(),
-    );
+    subscribeToResume(device.gateways, () => this.sendRevocations());
   }
 
   /** Reopens the stored account without waiting for the network. */
