@@ -6,11 +6,13 @@ import { Button } from '../../../components/Button';
 import { useHasUnsentMessages } from '../../chat/hooks/useHasUnsentMessages';
 import { useHasReportDraft } from '../../reports/hooks/useHasReportDraft';
 import { useHasActiveShare } from '../../safety/hooks/useShares';
+import { useHasUnsyncedContacts } from '../../safety/hooks/useTrustedContacts';
 import { useSignOut } from './useSignOut';
 
 jest.mock('../../chat/hooks/useHasUnsentMessages');
 jest.mock('../../reports/hooks/useHasReportDraft');
 jest.mock('../../safety/hooks/useShares');
+jest.mock('../../safety/hooks/useTrustedContacts');
 
 function SignOutButton() {
   return <Button label="Leave" onPress={useSignOut()} />;
@@ -42,6 +44,7 @@ test('stays signed in when cancelled', async () => {
 test.each([
   [/live location/, useHasActiveShare],
   [/Messages that haven’t been sent/, useHasUnsentMessages],
+  [/only on this phone/, useHasUnsyncedContacts],
   [/unsent report/, useHasReportDraft],
 ])('warns with %s', async (warning, useHasPendingWork) => {
   jest.mocked(useHasPendingWork).mockReturnValueOnce(true);

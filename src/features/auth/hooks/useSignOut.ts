@@ -5,6 +5,7 @@ import { useRuntime } from '../../../context/RuntimeContext';
 import { useHasUnsentMessages } from '../../chat/hooks/useHasUnsentMessages';
 import { useHasReportDraft } from '../../reports/hooks/useHasReportDraft';
 import { useHasActiveShare } from '../../safety/hooks/useShares';
+import { useHasUnsyncedContacts } from '../../safety/hooks/useTrustedContacts';
 
 /** Signs out after a confirmation that lists what would be lost. */
 export function useSignOut(): () => Promise<void> {
@@ -16,6 +17,8 @@ export function useSignOut(): () => Promise<void> {
     useHasUnsentMessages() &&
       'Messages that haven’t been sent will be deleted.',
     useHasReportDraft() && 'Your unsent report will be deleted.',
+    useHasUnsyncedContacts() &&
+      'Trusted contacts saved only on this phone will be deleted.',
   ].filter(Boolean);
 
   return async function signOut() {

@@ -15,6 +15,10 @@ export function useTrustedContacts(): StoredContact[] {
   return useStoredValue(storedContacts).contacts;
 }
 
+export function useHasUnsyncedContacts(): boolean {
+  return useTrustedContacts().some(contact => !contact.isSynced);
+}
+
 /** The function returns why the contact was refused, or null once it is added. */
 export function useAddTrustedContact(): (
   name: string,
