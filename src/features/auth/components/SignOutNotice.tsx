@@ -28,7 +28,7 @@ export function SignOutNotice({ reason }: SignOutNoticeProps) {
         <Banner
           icon={Clock}
           title="Your session has ended"
-          message="Sign in again to continue. Anything you hadn’t sent is still on this phone."
+          message="Any live share is paused until you sign in again. What you hadn’t sent is still on this phone."
         />
       );
     case 'deleted':
