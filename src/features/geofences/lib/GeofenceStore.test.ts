@@ -113,7 +113,9 @@ test('keeps geofences across a sign-out', async () => {
 });
 
 test('gives another account on the same device none', async () => {
-  const { device } = await launchWithHome();
+  const { device, runtime } = await launchWithHome();
+  server.onPost('/auth/logout').reply(204);
+  await runtime.session.signOut('requested');
 
   const { getGeofences } = await launchStore({
     device,
