@@ -10,6 +10,7 @@ import {
   server,
   TEST_TOKENS,
 } from '../../dev/testing';
+import { getGeofencesKey } from '../storage/secureKeys';
 import { persistedQuery } from './queryClient';
 
 const NEW_TOKENS = { access: 'access-2', refresh: 'refresh-2' };
@@ -169,6 +170,18 @@ describe('signing out', () => {
     const { storage } = getAccount(runtime);
     expect(storage.open(storedDraft).get()).toBe('hello');
     expect(storage.open(storedCache).get()).toBe('');
+  });
+
+  test('after deletion removes the geofences, without their service', async () => {
+    const { account, device, runtime } = await launchSignedIn();
+    await device.gateways.secureStorage.setItem(
+      getGeofencesKey(account.id),
+      '{}',
+    );
+
+    await runtime.session.signOut('deleted');
+
+    expect(device.getState().secureItems).toEqual({});
   });
 
   test('a late write does not restore erased data', async () => {

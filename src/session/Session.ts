@@ -7,6 +7,7 @@ import { TokenManager } from '../api/TokenManager';
 import type { Me, TokenPair } from '../api/types';
 import { logError, runDetached } from '../lib/logError';
 import { ScopedStorage } from '../storage/ScopedStorage';
+import { getGeofencesKey } from '../storage/secureKeys';
 import { Account, storedMe, type Device } from './Account';
 import { CredentialStore } from './credentials';
 import { subscribeToResume } from './resume';
@@ -76,7 +77,7 @@ export class Session {
     account.close();
     this.store.setState({ account: null, signOutReason: reason });
 
-    const { imagePicker, notifications } = this.device.gateways;
+    const { imagePicker, notifications, secureStorage } = this.device.gateways;
     const isForced = reason === 'expired' || reason === 'banned';
     // The steps are independent, so that one failure leaves no other undone.
     const steps = [
@@ -90,7 +91,7 @@ export class Session {
     if (reason === 'requested') {
       steps.push(this.revokeSession(account));
     } else if (reason === 'deleted') {
-      steps.push(account.eraseLastingData());
+      steps.push(secureStorage.removeItem(getGeofencesKey(account.id)));
     }
     await Promise.all(
       steps.map(step => step.catch(error => logError('Signing out', error))),
