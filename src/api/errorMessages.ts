@@ -20,6 +20,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   not_authenticated: 'Your session has ended. Please sign in again.',
   invalid_credentials: 'That email and password don’t match.',
   account_banned: 'This account was banned for breaking the community rules.',
+  account_deleted: 'This account was deleted.',
   account_ineligible: 'Nearish is only for people who are 18 or older.',
   account_not_found: 'There’s no account for this email yet.',
   email_taken: 'This email already has an account. Sign in instead.',

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { hasErrorCode } from '../api/ApiError';
+import { ApiError, type ErrorCode } from '../api/ApiError';
 import type { HttpClient } from '../api/httpClient';
 import { fetchMe, refreshTokens } from '../api/session';
 import { TokenManager } from '../api/TokenManager';
@@ -14,6 +14,13 @@ import { subscribeToResume } from './resume';
 
 /** `expired` and `banned` are forced, and keep what is unsent. */
 export type SignOutReason = 'requested' | 'deleted' | 'expired' | 'banned';
+
+/** The codes with which the server refuses a refresh. */
+const REFUSAL_REASONS: Partial<Record<ErrorCode, SignOutReason>> = {
+  not_authenticated: 'expired',
+  account_banned: 'banned',
+  account_deleted: 'deleted',
+};
 
 export interface SessionState {
   account: Account | null;
@@ -141,9 +148,9 @@ export class Session {
       }
       return tokens;
     } catch (error) {
-      if (hasErrorCode(error, 'not_authenticated', 'account_banned')) {
-        const isBanned = error.code === 'account_banned';
-        this.forceSignOut(account, isBanned ? 'banned' : 'expired');
+      const reason = error instanceof ApiError && REFUSAL_REASONS[error.code];
+      if (reason) {
+        this.forceSignOut(account, reason);
       }
       throw error;
     }

@@ -32,6 +32,20 @@ test('sends the password and signs out with the reason', async () => {
   expect(server.history.delete[0].data).toBe('{"password":"my password"}');
 });
 
+test('a lost response still ends as a deletion', async () => {
+  const { runtime } = await launchSignedIn();
+  await renderInRuntime(runtime, SignedInScreen);
+  server.onDelete('/me').timeout();
+  server.onGet('/me').reply(401, { code: 'not_authenticated' });
+  server.onPost('/auth/refresh').reply(401, { code: 'account_deleted' });
+
+  await submitPassword();
+
+  await waitFor(() =>
+    expect(runtime.session.store.getState().signOutReason).toBe('deleted'),
+  );
+});
+
 test('requires the password', async () => {
   await renderScreen(DeleteAccountScreen);
 
