@@ -52,7 +52,7 @@ class LocationShare(models.Model):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="location_shares")
     # Null while a Stop has arrived but the registration has not.
     token_hash = models.CharField(max_length=64, unique=True, null=True, blank=True)
-    # The session that registered the share. Not a foreign key: the share outlives it.
+    # The session that last reported to the share. Not a foreign key: the share outlives it.
     session_id = models.UUIDField(null=True)
     kind = models.CharField(choices=ShareKind, default=ShareKind.SHARE)
     contacts = models.ManyToManyField(TrustedContact, related_name="+")

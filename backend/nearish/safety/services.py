@@ -111,8 +111,12 @@ def record_fix(
     device_recorded_at: datetime,
     age_seconds: float | None = None,
     battery_percent: int | None = None,
+    session_id: UUID | None = None,
 ) -> None:
-    """Replace the fix of an active share, unless the stored one is newer."""
+    """Replace the fix of an active share, unless the stored one is newer.
+
+    The share moves to `session_id`: a phone that signs in again resumes it under a new session.
+    """
     # The lock keeps a fix from being written after a concurrent Stop has erased the last one.
     share = user.location_shares.select_for_update().filter(id=share_id).first()
     if share is None:
@@ -120,6 +124,9 @@ def record_fix(
     now = timezone.now()
     if not share.is_active:
         raise ApiError(ErrorCode.SHARE_ENDED)
+    if session_id and session_id != share.session_id:
+        share.session_id = session_id
+        share.save(update_fields=["session_id"])
 
     if age_seconds is None:
         age_seconds = (now - device_recorded_at).total_seconds()

@@ -86,7 +86,9 @@ class ShareLocationView(APIView):
     def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Report a fix. One that is older than the stored fix is accepted and dropped."""
         values = validate_input(ShareLocationSerializer, request.data)
-        services.record_fix(user=request.user, share_id=id, **values)
+        services.record_fix(
+            user=request.user, session_id=request.auth.session_id, share_id=id, **values
+        )
         return Response(status=204)
 
 

@@ -211,6 +211,16 @@ def test_sign_out_stops_only_shares_of_that_session(user, client, share):
     assert list_share_ids(client) == [share.payload["id"]]
 
 
+def test_sign_out_stops_a_share_that_the_session_resumed(user, share):
+    tokens = issue_tokens(SessionFactory(user=user))
+    share.owner_client = APIClient(headers={"Authorization": f"Bearer {tokens.access}"})
+    share.put_fix()
+
+    share.owner_client.post("/auth/logout", {"refresh": tokens.refresh})
+
+    assert share.get_live_data()["state"] == "ended"
+
+
 def test_account_deletion_erases_contacts_and_shares(user, client, panic):
     client.post("/trusted-contacts", build_contact())
     panic.put_fix()
