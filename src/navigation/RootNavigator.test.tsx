@@ -12,6 +12,7 @@ import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
 beforeEach(() => {
+  jest.useFakeTimers();
   serveSafetyRoutes([LIA]);
   serveList('/warnings', []);
   serveList('/reports', []);

@@ -6,6 +6,8 @@ import { serveSafetyRoutes } from '../../../dev/testing/safety';
 import { createPanicCountdown } from '../../features/safety/lib/PanicCountdown';
 import { PanicScreen } from './PanicScreen';
 
+beforeEach(() => jest.useFakeTimers());
+
 async function renderCountdown() {
   serveSafetyRoutes();
   const { account, runtime } = await launchSignedIn();
