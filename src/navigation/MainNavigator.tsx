@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMe } from '../context/AccountContext';
 import { useChatServices } from '../features/chat/hooks/useChatServices';
 import { useDiscoveryServices } from '../features/discovery/hooks/useDiscoveryServices';
-import { WarningNotice } from '../features/reports/components/WarningNotice';
+import { ModerationNotice } from '../features/reports/components/ModerationNotice';
 import { useSafetyServices } from '../features/safety/hooks/useSafetyServices';
 import { useNotificationNavigation } from '../notifications/useNotificationNavigation';
 import { AboutScreen } from '../screens/main/AboutScreen';
@@ -91,7 +91,7 @@ export function MainNavigator() {
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
       {hasProfile && <ProfileServices />}
-      <WarningNotice />
+      <ModerationNotice />
     </>
   );
 }

@@ -18,7 +18,7 @@ import {
 } from '../../../../dev/testing/reports';
 import { Providers } from '../../../app/Providers';
 import { navigationRef } from '../../../navigation/navigationRef';
-import { WarningNotice } from './WarningNotice';
+import { ModerationNotice } from './ModerationNotice';
 
 const Stack = createNativeStackNavigator();
 const ROUTE_NAMES = ['Map', 'Safety', 'Panic', 'CommunityRules', 'ReportCases'];
@@ -41,7 +41,7 @@ async function renderNotice({ warnings = [], reports = [] } = {}) {
             <Stack.Screen key={name} name={name} children={() => null} />
           ))}
         </Stack.Navigator>
-        <WarningNotice />
+        <ModerationNotice />
       </NavigationContainer>
     </Providers>,
   );

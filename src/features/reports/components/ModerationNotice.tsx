@@ -1,15 +1,14 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import type { Report, Warning } from '../../../api/reports';
+import type { Warning } from '../../../api/reports';
 import { Text } from '../../../components/Text';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { useAccountUpdates } from '../hooks/useAccountUpdates';
 import { useCanShowNotice } from '../hooks/useCanShowNotice';
 import { useClosedCases } from '../hooks/useClosedCases';
 import { useWarnings } from '../hooks/useWarnings';
-import { CASE_STATES } from '../lib/caseStates';
+import { ClosedCaseCard } from './ClosedCaseCard';
 import { NoticeCard } from './NoticeCard';
 
 const WARNING_HEADINGS = {
@@ -18,7 +17,7 @@ const WARNING_HEADINGS = {
 } satisfies Record<Warning['kind'], unknown>;
 
 /** Shows the oldest unacknowledged warning, or else the newly closed cases. */
-export function WarningNotice() {
+export function ModerationNotice() {
   useAccountUpdates();
   const canShowNotice = useCanShowNotice();
   const { warnings, acknowledge } = useWarnings();
@@ -51,44 +50,6 @@ export function WarningNotice() {
       }}
     >
       <Text>{warning.message}</Text>
-    </NoticeCard>
-  );
-}
-
-interface ClosedCaseCardProps {
-  reports: Report[];
-  onDismiss(): void;
-}
-
-function ClosedCaseCard({ reports, onDismiss }: ClosedCaseCardProps) {
-  const [report] = reports;
-  if (!report) {
-    return null;
-  }
-  const isSingle = reports.length === 1;
-
-  function openReports(): void {
-    onDismiss();
-    navigationRef.navigate('ReportCases');
-  }
-
-  return (
-    <NoticeCard
-      icon={ShieldCheck}
-      color="success"
-      title={
-        isSingle
-          ? `Case ${report.caseId} is closed`
-          : `${reports.length} of your cases are closed`
-      }
-      primaryAction={{ label: 'Got it', onPress: onDismiss }}
-      secondaryAction={{ label: 'Your reports', onPress: openReports }}
-    >
-      <Text variant="footnote" color="textSecondary">
-        {isSingle
-          ? CASE_STATES[report.state].explanation
-          : 'Our team has reviewed them. Thank you for telling us.'}
-      </Text>
     </NoticeCard>
   );
 }
