@@ -59,7 +59,6 @@ export class Account implements Device {
   private readonly onBanned: () => void;
   private readonly services = new Map<ServiceFactory<unknown>, unknown>();
   private readonly cleanups: (() => void)[] = [];
-  private readonly erasers: (() => Promise<void>)[] = [];
   private meRevision = 0;
 
   constructor({ device, me, storage, tokens, onBanned }: AccountOptions) {
@@ -121,15 +120,6 @@ export class Account implements Device {
 
   onClose(cleanup: () => void): void {
     this.cleanups.push(cleanup);
-  }
-
-  /** Registers the removal of data that outlasts a sign-out. */
-  onDelete(eraseData: () => Promise<void>): void {
-    this.erasers.push(eraseData);
-  }
-
-  async eraseLastingData(): Promise<void> {
-    await Promise.all(this.erasers.map(eraseData => eraseData()));
   }
 
   close(): void {

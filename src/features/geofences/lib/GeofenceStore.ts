@@ -5,6 +5,7 @@ import { updateGeofenceUse } from '../../../api/discovery';
 import type { Coordinates } from '../../../gateways';
 import { logError, runDetached } from '../../../lib/logError';
 import type { Account } from '../../../session/Account';
+import { getGeofencesKey } from '../../../storage/secureKeys';
 import { chooseCenter, type Geofence } from './geofence';
 
 const MAX_KNOWN_CENTER_COUNT = 20;
@@ -41,11 +42,8 @@ export class GeofenceStore {
   private readonly storageKey: string;
 
   constructor(private readonly account: Account) {
-    this.storageKey = `geofences.v1.${account.id}`;
+    this.storageKey = getGeofencesKey(account.id);
     this.load();
-    account.onDelete(() =>
-      account.gateways.secureStorage.removeItem(this.storageKey),
-    );
     account.onResume(() => {
       if (this.store.getState().status === 'failed') {
         this.load();
