@@ -43,7 +43,10 @@
 body {
   background: var(--background);
   color: var(--text);
-  font: 1rem/1.375 system-ui, Roboto, sans-serif;
+  font:
+    1rem/1.375 system-ui,
+    Roboto,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
@@ -127,7 +130,11 @@ header strong {
   min-height: 10rem;
   place-items: center;
   overflow: hidden;
-  background: repeating-radial-gradient(circle, transparent 0 55px, var(--border) 55px 56px)
+  background: repeating-radial-gradient(
+      circle,
+      transparent 0 55px,
+      var(--border) 55px 56px
+    )
     var(--backdrop);
 }
 

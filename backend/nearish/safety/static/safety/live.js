@@ -7,7 +7,9 @@ const main = document.querySelector('main');
 let renderedAt = Date.now();
 
 async function fetchResponse(url) {
-  const response = await fetch(url, { signal: AbortSignal.timeout?.(REQUEST_TIMEOUT_MS) });
+  const response = await fetch(url, {
+    signal: AbortSignal.timeout?.(REQUEST_TIMEOUT_MS),
+  });
   if (!response.ok) {
     throw new Error(`Unexpected status ${response.status}`);
   }
@@ -26,13 +28,18 @@ function formatDuration(seconds) {
 function renderTimes() {
   const age = main.querySelector('[data-age-seconds]');
   if (age) {
-    const elapsedSeconds = Math.max(0, Math.floor((Date.now() - renderedAt) / 1000));
+    const elapsedSeconds = Math.max(
+      0,
+      Math.floor((Date.now() - renderedAt) / 1000),
+    );
     age.textContent = `${formatDuration(Number(age.dataset.ageSeconds) + elapsedSeconds)} ago`;
   }
   // Only the browser knows the contact's time zone.
   const expiry = main.querySelector('time');
   if (expiry) {
-    const time = new Date(expiry.dateTime).toLocaleTimeString([], { timeStyle: 'short' });
+    const time = new Date(expiry.dateTime).toLocaleTimeString([], {
+      timeStyle: 'short',
+    });
     expiry.textContent = `Live until ${time}`;
   }
 }
@@ -55,9 +62,13 @@ async function renderPage() {
 
 function isRendered({ state, kind, location }) {
   const { dataset } = main;
-  const recordedAt = location ? String(Math.floor(Date.parse(location.recordedAt) / 1000)) : '';
+  const recordedAt = location
+    ? String(Math.floor(Date.parse(location.recordedAt) / 1000))
+    : '';
   return (
-    dataset.state === state && dataset.kind === (kind ?? '') && dataset.recordedAt === recordedAt
+    dataset.state === state &&
+    dataset.kind === (kind ?? '') &&
+    dataset.recordedAt === recordedAt
   );
 }
 
@@ -70,7 +81,9 @@ function showConnectionState(isConnected) {
 async function pollShare() {
   try {
     if (!document.hidden) {
-      const response = await fetchResponse(`${window.location.pathname}/location`);
+      const response = await fetchResponse(
+        `${window.location.pathname}/location`,
+      );
       if (!isRendered(await response.json())) {
         await renderPage();
       }
