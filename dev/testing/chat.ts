@@ -135,13 +135,13 @@ export class FakeChatServer {
   }
 
   private handleSend({ clientId, recipientId, body }: Schemas['SendMessage']) {
-    if (this.removedUserIds.has(recipientId)) {
+    const original = this.messages.find(item => item.clientId === clientId);
+    if (!original && this.removedUserIds.has(recipientId)) {
       return { error: { code: 'recipient_unavailable', message: '' } };
     }
     const recipient = this.members.get(recipientId)!;
     const { id, conversationId, sequence, sentAt } =
-      this.messages.find(message => message.clientId === clientId) ??
-      this.append(recipient, { body, isOwn: true, clientId });
+      original ?? this.append(recipient, { body, isOwn: true, clientId });
     return { messageId: id, conversationId, sequence, sentAt };
   }
 

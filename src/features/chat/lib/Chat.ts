@@ -165,6 +165,8 @@ export class Chat {
       this.conversations.update({ ...known, lastMessage, state: 'active' });
     } else if (!known && ack.sequence === 1) {
       this.conversations.update(buildSentRequest(recipient, lastMessage));
+      // The server repeats a lost ack even after a block has hidden the request.
+      this.refreshConversation(recipient.userId);
     }
     this.handleMessage(lastMessage);
   }

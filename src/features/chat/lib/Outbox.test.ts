@@ -164,6 +164,18 @@ test('the ack alone creates the sent request when its events are lost', async ()
   );
 });
 
+test('a repeated ack does not restore a request that a block has hidden', async () => {
+  const launch = await launchChat();
+  loseNextAck();
+  launch.chat.outbox.enqueue(ANA, 'Hello');
+  await advanceTime();
+  chatServer.remove(ANA);
+
+  const { chat } = await relaunchChat(launch);
+
+  expect(chat.conversations.get(ANA.userId)).toBeUndefined();
+});
+
 test('two first messages at once give one active thread with both', async () => {
   const { chat } = await launchChat();
   const thread = chat.threads.get(ANA.userId);
