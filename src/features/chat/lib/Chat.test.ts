@@ -283,6 +283,20 @@ describe('storage', () => {
     expect(getBodies(chat)).toEqual(bodies.slice(-RECENT_MESSAGE_COUNT));
   });
 
+  test('a thread stored before its last message gets that message', async () => {
+    const launch = await launchWithOpenThread();
+    const keys = await AsyncStorage.getAllKeys();
+    const threadsKey = keys.find(key => key.endsWith('threads'))!;
+    const earlierThreads = await AsyncStorage.getItem(threadsKey);
+    chatServer.receive(ANA, 'Coffee?');
+    await advanceTime();
+    await AsyncStorage.setItem(threadsKey, earlierThreads!);
+
+    const { chat } = await relaunchChat(launch);
+
+    expect(getBodies(chat)).toEqual([...HISTORY, 'Coffee?']);
+  });
+
   test('only the most recent threads are stored', async () => {
     await launchWithOpenThread();
 

@@ -4,7 +4,7 @@ import type { Account } from '../../../session/Account';
 import type { StoredValueDefinition } from '../../../storage/StoredValue';
 import type { ConversationList } from './ConversationList';
 import type { ConversationMap } from './conversationRules';
-import { RECENT_MESSAGE_COUNT } from './messageHistory';
+import { mergeMessages, RECENT_MESSAGE_COUNT } from './messageHistory';
 import { Thread } from './Thread';
 
 /** With 4 kB messages the entry stays under the 2 MB that Android can read. */
@@ -25,8 +25,10 @@ export class ThreadCache {
   ) {
     const stored = account.storage.open(storedThreads).get();
     for (const [userId, messages] of Object.entries(stored)) {
-      if (conversations.get(userId)) {
-        this.create(userId, messages);
+      const lastMessage = conversations.get(userId)?.lastMessage;
+      if (lastMessage) {
+        // The app can be killed between storing the list and storing a thread.
+        this.create(userId, mergeMessages(messages, [lastMessage]));
       }
     }
     conversations.store.subscribe((state, previousState) =>
