@@ -250,6 +250,18 @@ describe('paging', () => {
     expect(getUnreadCount(chat)).toBe(45);
   });
 
+  test('a read lowers that count without the server', async () => {
+    receiveRequests(45);
+    const { chat, device } = await launchChat();
+    device.update({ isOnline: false });
+    makeServerUnreachable();
+
+    chat.reads.focus(chat.threads.get('user-m44'));
+    await advanceTime();
+
+    expect(getUnreadCount(chat)).toBe(44);
+  });
+
   test('a refresh keeps every loaded page', async () => {
     receiveRequests(45);
     const { chat } = await launchChat();

@@ -15,6 +15,7 @@ import type { Account } from '../../../session/Account';
 import type { StoredValueDefinition } from '../../../storage/StoredValue';
 import { coalesce } from './coalesce';
 import {
+  adjustSummary,
   listSection,
   mergeConversation,
   summarizeConversations,
@@ -167,8 +168,14 @@ export class ConversationList {
       delete conversations[userId];
     }
     this.changeRevisions.set(userId, ++this.revision);
-    this.setState({ conversations });
-    if (state.summary) {
+    const previous = state.conversations[userId];
+    // Only the server knows whether it has counted a conversation that is new here.
+    const summary =
+      state.summary && previous
+        ? adjustSummary(state.summary, previous, next)
+        : state.summary;
+    this.setState({ conversations, summary });
+    if (summary) {
       runDetached('Refreshing the unread count', this.refreshSummary());
     }
   }

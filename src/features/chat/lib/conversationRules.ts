@@ -43,6 +43,22 @@ export function summarizeConversations(
   };
 }
 
+/** Returns `summary` with `next` counted in place of `previous`. */
+export function adjustSummary(
+  summary: ConversationSummary,
+  previous: Conversation,
+  next: Conversation | undefined,
+): ConversationSummary {
+  const removed = summarizeConversations({ previous });
+  const added = summarizeConversations(next ? { next } : {});
+  const adjustCount = (name: keyof ConversationSummary) =>
+    Math.max(summary[name] - removed[name] + added[name], 0);
+  return {
+    requestCount: adjustCount('requestCount'),
+    unreadCount: adjustCount('unreadCount'),
+  };
+}
+
 export function hasUnreadMessages(
   conversation: Conversation | undefined,
 ): conversation is Conversation {
