@@ -75,7 +75,7 @@ export function RefusalNotice({
             <Button
               {...buttonProps}
               label="Edit"
-              onPress={() => chat.editRefused(entry)}
+              onPress={() => chat.moveToDraft(entry)}
             />
             <Button
               {...buttonProps}

@@ -79,8 +79,8 @@ export class Chat {
     return true;
   }
 
-  /** Moves a refused message back to the composer, ahead of any draft. */
-  editRefused({ clientId, recipient, body }: OutboxEntry): void {
+  /** Moves an unsent message back to the composer, ahead of any draft. */
+  moveToDraft({ clientId, recipient, body }: OutboxEntry): void {
     const draft = getDraft(this.account, recipient.userId);
     saveDraft(this.account, recipient.userId, `${body}\n${draft}`.trim());
     this.outbox.remove(clientId);
@@ -91,11 +91,12 @@ export class Chat {
     this.conversations.update({ ...conversation, state: 'ignored' });
   }
 
-  /** For a member whom this account has blocked: drops unsent text too. */
+  /** After a block. Unsent messages join the draft, which an unblock shows again. */
   forgetMember(userId: string): void {
     this.conversations.remove(userId);
-    this.outbox.removeAllFor(userId);
-    saveDraft(this.account, userId, '');
+    for (const entry of this.outbox.listEntries(userId).reverse()) {
+      this.moveToDraft(entry);
+    }
   }
 
   /** Fetches whatever the socket may have missed. */

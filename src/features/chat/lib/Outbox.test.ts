@@ -203,6 +203,32 @@ test('a draft survives a restart', async () => {
   expect(getDraft(account, ANA.userId)).toBe('Flat white?');
 });
 
+describe('blocking a member with unsent text', () => {
+  async function blockWithUnsentText() {
+    const launch = await launchChat();
+    launch.device.update({ isOnline: false });
+    ['One', 'Two'].forEach(body => launch.chat.outbox.enqueue(ANA, body));
+    saveDraft(launch.account, ANA.userId, 'Draft');
+    launch.chat.forgetMember(ANA.userId);
+    return launch;
+  }
+
+  test('sends none of it', async () => {
+    const { device } = await blockWithUnsentText();
+
+    device.update({ isOnline: true });
+    await advanceTime();
+
+    expect(fakeSocket.requests).toEqual([]);
+  });
+
+  test('keeps all of it as the draft', async () => {
+    const { account } = await blockWithUnsentText();
+
+    expect(getDraft(account, ANA.userId)).toBe('One\nTwo\nDraft');
+  });
+});
+
 describe('after a forced sign-out with an unsent message', () => {
   async function signInAgain(accountId: string) {
     chatServer.startConversation(ANA);

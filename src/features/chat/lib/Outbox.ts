@@ -90,10 +90,9 @@ export class Outbox {
     this.update(entries => entries.filter(item => item.clientId !== clientId));
   }
 
-  removeAllFor(userId: string): void {
-    this.update(entries =>
-      entries.filter(item => item.recipient.userId !== userId),
-    );
+  /** Oldest first. */
+  listEntries(userId: string): OutboxEntry[] {
+    return this.entries.get().filter(item => item.recipient.userId === userId);
   }
 
   private append(fields: Omit<OutboxEntry, 'createdAt' | 'refusal'>): void {
