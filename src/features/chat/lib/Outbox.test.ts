@@ -165,13 +165,13 @@ test('the ack alone creates the sent request when its events are lost', async ()
 });
 
 test('a repeated ack does not restore a request that a block has hidden', async () => {
-  const launch = await launchChat();
+  const { chat } = await launchChat();
   loseNextAck();
-  launch.chat.outbox.enqueue(ANA, 'Hello');
+  chat.outbox.enqueue(ANA, 'Hello');
   await advanceTime();
   chatServer.remove(ANA);
 
-  const { chat } = await relaunchChat(launch);
+  await advanceTime(REQUEST_TIMEOUT_MS + RETRY_DELAY_MS);
 
   expect(chat.conversations.get(ANA.userId)).toBeUndefined();
 });
