@@ -5,6 +5,7 @@ import {
   launchSignedIn,
   renderInRuntime,
   renderScreen,
+  server,
   type SignedInOptions,
 } from '../../../dev/testing';
 import {
@@ -148,4 +149,21 @@ test('a member on a new device can give up the missing geofences', async () => {
 
   expect(getPutBodies('/me/geofences')).toEqual([{ usesGeofences: false }]);
   expect(screen.queryByText(/aren’t on this phone/)).toBeNull();
+});
+
+test('reports a new geofence without waiting for the throttle', async () => {
+  await renderGeofences();
+
+  await addGeofence('Home');
+
+  expect(getPutBodies('/presence').at(-1).insideGeofence).toBe(true);
+});
+
+test('says so when a new geofence could not be reported', async () => {
+  await renderGeofences();
+  server.onPut('/presence').networkError();
+
+  await addGeofence('Home');
+
+  expect(screen.getByText(/may still be on the map/)).toBeOnTheScreen();
 });

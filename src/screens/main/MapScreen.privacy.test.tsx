@@ -12,8 +12,10 @@ import {
 } from '../../../dev/testing/discovery';
 import type { Me } from '../../api/types';
 import { createGeofenceStore } from '../../features/geofences/lib/GeofenceStore';
+import { offsetPosition } from '../../lib/distance';
 import { MapScreen } from './MapScreen';
 
+const FAR_POSITION = offsetPosition(START_POSITION, { north: 1000 });
 const OFFER_TITLE = 'Stay off the map at home?';
 
 beforeEach(() => {
@@ -151,5 +153,16 @@ describe('geofences', () => {
 
     expect(getPutBodies('/me/geofences')).toEqual([{ usesGeofences: false }]);
     expect(getPutBodies('/me/hidden')).toEqual([{ hidden: false }]);
+  });
+
+  test('going visible first replaces a position reported while hidden', async () => {
+    const { device } = await renderMap({ hidden: true });
+    act(() => device.update({ position: FAR_POSITION }));
+
+    await toggleHidden();
+
+    expect(
+      server.history.put.slice(-2).map(({ data }) => JSON.parse(data)),
+    ).toMatchObject([FAR_POSITION, { hidden: false }]);
   });
 });

@@ -36,7 +36,7 @@ export function useHiddenMode(): HiddenMode {
       if (!shouldHide) {
         await (areMissing
           ? account.getService(createGeofenceStore).setUse(false)
-          : account.getService(createPresenceReporter).flushGeofenceEntry());
+          : account.getService(createPresenceReporter).flushReport());
       }
       return updateHidden(account.http, shouldHide);
     },

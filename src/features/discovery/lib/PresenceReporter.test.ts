@@ -210,4 +210,15 @@ describe('with geofences', () => {
 
     expect(getReports()[0].insideGeofence).toBe(true);
   });
+
+  test('flushReport waits for a pending request', async () => {
+    server.onPut('/presence').reply(() => new Promise(() => {}));
+    const { account, reporter } = await startReporter();
+    await account.getService(createGeofenceStore).add('Home', START_POSITION);
+
+    void reporter.flushReport();
+    await advanceTimers(5);
+
+    expect(getReports()).toHaveLength(1);
+  });
 });

@@ -61,7 +61,8 @@ export class PresenceReporter {
   private watchStartedAt = 0;
   private fix: LocationFix | null = null;
   private hasFixFailed = false;
-  private isRequestPending = false;
+  /** Never rejects. */
+  private pendingRequest: Promise<void> | null = null;
   /** A timer, because a deadline would break when the device's clock is set. */
   private throttleTimer: ReturnType<typeof setTimeout> | null = null;
 
@@ -96,16 +97,17 @@ export class PresenceReporter {
   }
 
   /**
-   * Sends an unreported geofence entry without waiting for the throttle.
-   * Going visible before it would expose the presence that the server holds.
+   * Sends a due report without waiting for the throttle, and rejects if it
+   * fails. For a member's action that makes the server's presence unsafe.
    */
-  async flushGeofenceEntry(): Promise<void> {
-    const report = this.buildReport();
-    if (
-      report?.insideGeofence &&
-      !this.store.getState().report?.insideGeofence
-    ) {
-      await this.sendReport(report);
+  async flushReport(): Promise<void> {
+    // Concurrent requests could be applied in either order.
+    while (this.pendingRequest) {
+      await this.pendingRequest;
+    }
+    const report = this.buildDueReport();
+    if (report) {
+      await this.startRequest(report);
     }
   }
 
@@ -195,40 +197,51 @@ export class PresenceReporter {
     return { position, insideGeofence, sentAt: Date.now() };
   }
 
-  private reportIfDue(): void {
+  private buildDueReport(): PresenceReport | null {
     const report = this.buildReport();
+    return report && isDue(report, this.store.getState().report)
+      ? report
+      : null;
+  }
+
+  private reportIfDue(): void {
+    const report = this.buildDueReport();
     const canSend =
-      !this.isRequestPending &&
+      this.pendingRequest === null &&
       this.throttleTimer === null &&
       this.account.gateways.connectivity.isOnline();
-    if (report && canSend && isDue(report, this.store.getState().report)) {
-      this.sendReport(report).catch(error => this.handleFailure(error));
+    if (report && canSend) {
+      void this.startRequest(report);
     }
+  }
+
+  /** A failure is stored in `error`, whether or not the caller awaits it. */
+  private startRequest(report: PresenceReport): Promise<void> {
+    this.throttle(MIN_REQUEST_INTERVAL_MS);
+    const request = this.sendReport(report);
+    this.pendingRequest = request
+      .catch(error => this.handleFailure(error))
+      .finally(() => (this.pendingRequest = null));
+    return request;
   }
 
   private async sendReport(report: PresenceReport): Promise<void> {
     const { position, insideGeofence } = report;
-    this.isRequestPending = true;
-    this.throttle(MIN_REQUEST_INTERVAL_MS);
-    try {
-      const { city } = await updatePresence(this.account.http, {
-        ...position,
-        insideGeofence,
-      });
-      this.store.setState(({ report: previous, moveCount }) => {
-        const isMove =
-          previous &&
-          hasMoved(previous.position, position, REPORT_DISTANCE_METERS);
-        return {
-          report,
-          city,
-          error: null,
-          moveCount: isMove ? moveCount + 1 : moveCount,
-        };
-      });
-    } finally {
-      this.isRequestPending = false;
-    }
+    const { city } = await updatePresence(this.account.http, {
+      ...position,
+      insideGeofence,
+    });
+    this.store.setState(({ report: previous, moveCount }) => {
+      const isMove =
+        previous &&
+        hasMoved(previous.position, position, REPORT_DISTANCE_METERS);
+      return {
+        report,
+        city,
+        error: null,
+        moveCount: isMove ? moveCount + 1 : moveCount,
+      };
+    });
   }
 
   /** The report stays due, so it is repeated when the throttle ends. */

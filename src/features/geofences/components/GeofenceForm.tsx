@@ -9,14 +9,10 @@ import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/FieldError';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
-import { useToasts } from '../../../components/ToastProvider';
-import { useAccount } from '../../../context/AccountContext';
-import { logError } from '../../../lib/logError';
-import { isolateDirection } from '../../../lib/text';
 import { spacing } from '../../../theme';
 import { useLocationAccessProblem } from '../../discovery/hooks/useLocationAccessProblem';
 import { usePresence } from '../../discovery/hooks/usePresence';
-import { createPresenceReporter } from '../../discovery/lib/PresenceReporter';
+import { useAddGeofence } from '../hooks/useAddGeofence';
 import { useGeofences } from '../hooks/useGeofences';
 import {
   isCenterFor,
@@ -24,12 +20,10 @@ import {
   suggestGeofenceName,
   validateGeofenceName,
 } from '../lib/geofence';
-import { createGeofenceStore } from '../lib/GeofenceStore';
 
 /** Adds a geofence at the current position, or says why that is not possible. */
 export function GeofenceForm() {
-  const account = useAccount();
-  const toasts = useToasts();
+  const addGeofence = useAddGeofence();
   const { geofences } = useGeofences();
   const position = usePresence(state => state.position);
   const accessProblem = useLocationAccessProblem();
@@ -37,25 +31,11 @@ export function GeofenceForm() {
     defaultValues: { name: suggestGeofenceName(geofences) },
   });
 
-  const submit = handleSubmit(async values => {
-    const name = values.name.trim();
-    const fix = account.getService(createPresenceReporter).getUsableFix();
-    if (!fix) {
-      setError('root', {
-        message:
-          'We can’t tell exactly where you are yet. Move nearer a window and try again.',
-      });
-      return;
+  const submit = handleSubmit(async ({ name }) => {
+    const message = await addGeofence(name.trim());
+    if (message) {
+      setError('root', { message });
     }
-    try {
-      await account.getService(createGeofenceStore).add(name, fix);
-    } catch (error) {
-      logError('Adding a geofence', error);
-      setError('root', { message: 'This place wasn’t saved. Try again.' });
-      return;
-    }
-    account.gateways.haptics.trigger('success');
-    toasts.showSuccess(`${isolateDirection(name)} is now a private place`);
   });
 
   if (geofences.length >= MAX_GEOFENCE_COUNT) {
