@@ -1,2 +1,3 @@
 export * from './renderScreen';
 export * from './testRuntime';
+export * from './requests';

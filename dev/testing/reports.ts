@@ -33,10 +33,3 @@ export function buildWarning(overrides: Partial<Warning> = {}): Warning {
 export function serveList(path: string, results: unknown[]): void {
   server.onGet(path).reply(200, { results, nextCursor: null });
 }
-
-/** The parsed JSON bodies of the POST requests to `path`, oldest first. */
-export function getPostedBodies(path: string) {
-  return server.history.post
-    .filter(request => request.url === path)
-    .map(request => JSON.parse(request.data ?? 'null'));
-}

@@ -47,9 +47,3 @@ export function storeContacts(account: Account, contacts: TrustedContact[]) {
     removedIds: [],
   });
 }
-
-export function getRequestBodies(method: 'post' | 'put', url: RegExp) {
-  return server.history[method]
-    .filter(request => url.test(request.url ?? ''))
-    .map(request => JSON.parse(request.data));
-}

@@ -4,6 +4,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import {
   buildMe,
   getAccount,
+  getRequestBodies,
   launchRuntime,
   launchSignedIn,
   server,
@@ -56,12 +57,6 @@ async function submitSignIn(): Promise<Runtime> {
   await fillField('Password', PASSWORD);
   await pressButton('Sign in');
   return runtime;
-}
-
-function getRequestBodies(url: string): unknown[] {
-  return server.history.post
-    .filter(request => request.url === url)
-    .map(request => JSON.parse(request.data));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -123,7 +118,7 @@ describe('creating an account', () => {
 
     await submitCode('Code: ١٢٣ ٤٥٦');
 
-    expect(getRequestBodies('/auth/register')).toEqual([
+    expect(getRequestBodies('post', '/auth/register')).toEqual([
       { email: EMAIL, verificationCode: '123456', password: PASSWORD },
     ]);
     expect(getAccount(runtime).id).toBe('user-maya');
@@ -185,7 +180,7 @@ describe('creating an account', () => {
     server.onGet('/me').reply(200, buildMe());
     await pressButton('Create account');
 
-    expect(getRequestBodies('/auth/register')).toHaveLength(1);
+    expect(getRequestBodies('post', '/auth/register')).toHaveLength(1);
     expect(getAccount(runtime).id).toBe('user-maya');
   });
 
@@ -197,7 +192,7 @@ describe('creating an account', () => {
     await act(() => jest.advanceTimersByTimeAsync(30_000));
     await pressButton('Send a new code');
 
-    expect(getRequestBodies('/auth/code')).toHaveLength(2);
+    expect(getRequestBodies('post', '/auth/code')).toHaveLength(2);
     expect(screen.getByText(/new code in 30\ss/)).toBeOnTheScreen();
   });
 });
@@ -241,7 +236,7 @@ describe('signing in', () => {
     await pressButton('Forgot your password?');
     await pressButton('Send code');
 
-    expect(getRequestBodies('/auth/code')).toEqual([{ email: EMAIL }]);
+    expect(getRequestBodies('post', '/auth/code')).toEqual([{ email: EMAIL }]);
     expect(screen.getByLabelText('New password')).toBeOnTheScreen();
   });
 });

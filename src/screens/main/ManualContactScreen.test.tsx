@@ -1,11 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderScreen } from '../../../dev/testing';
-import {
-  getRequestBodies,
-  LIA,
-  serveSafetyRoutes,
-} from '../../../dev/testing/safety';
+import { getRequestBodies, renderScreen } from '../../../dev/testing';
+import { LIA, serveSafetyRoutes } from '../../../dev/testing/safety';
 import { ManualContactScreen } from './ManualContactScreen';
 
 async function submitContact(name: string, number: string) {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildLocalImage, createFakeDevice } from '../../../dev/gateways';
 import {
   closeRuntime,
+  getRequestBodies,
   launchRuntime,
   renderInRuntime,
   renderScreen,
@@ -10,7 +11,6 @@ import {
 } from '../../../dev/testing';
 import {
   buildReport,
-  getPostedBodies,
   REPORT_TEXT,
   RUI,
   serveList,
@@ -86,7 +86,7 @@ describe('submission', () => {
     await addScreenshots(form.device, 2);
 
     expect(await submitForm(form)).toMatchObject({ caseId: '7KQ2-XW4M' });
-    expect(getPostedBodies('/reports')).toEqual([
+    expect(getRequestBodies('post', '/reports')).toEqual([
       {
         id: expect.any(String),
         reportedUserId: TIAGO.userId,
@@ -117,7 +117,7 @@ describe('submission', () => {
     expect(
       await screen.findByText('Choose the closest category.'),
     ).toBeOnTheScreen();
-    expect(getPostedBodies('/reports')).toEqual([]);
+    expect(getRequestBodies('post', '/reports')).toEqual([]);
   });
 
   test('keeps an overlong description and names the excess', async () => {
@@ -142,7 +142,7 @@ describe('submission', () => {
 
     await submitForm(form);
 
-    const [first, second] = getPostedBodies('/reports');
+    const [first, second] = getRequestBodies('post', '/reports');
     expect(second.id).toBe(first.id);
   });
 
@@ -171,7 +171,7 @@ describe('submission', () => {
 
     expect(await screen.findByText(/^Can’t reach Nearish/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Retry screenshot 1')).toBeOnTheScreen();
-    expect(getPostedBodies('/reports')).toEqual([]);
+    expect(getRequestBodies('post', '/reports')).toEqual([]);
   });
 
   test('offers no sixth screenshot', async () => {
@@ -207,7 +207,9 @@ describe('subject', () => {
       fireEvent.press(screen.getByRole('switch', { name: 'Also block Tiago' }));
 
       expect(await submitForm(form)).toMatchObject({ blockResult });
-      expect(getPostedBodies('/blocks')).toEqual([{ userId: TIAGO.userId }]);
+      expect(getRequestBodies('post', '/blocks')).toEqual([
+        { userId: TIAGO.userId },
+      ]);
     },
   );
 

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderScreen } from '../../../dev/testing';
+import { getRequestBodies, renderScreen } from '../../../dev/testing';
 import {
-  getRequestBodies,
   LIA,
   PEDRO,
   serveSafetyRoutes,

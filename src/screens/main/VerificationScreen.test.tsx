@@ -1,7 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildLocalImage, createFakeDevice } from '../../../dev/gateways';
-import { buildMe, renderScreen, server } from '../../../dev/testing';
+import {
+  buildMe,
+  getRequestBodies,
+  renderScreen,
+  server,
+} from '../../../dev/testing';
 import { getPostedBodies } from '../../../dev/testing/reports';
 import { VerificationScreen } from './VerificationScreen';
 
@@ -82,7 +87,9 @@ test('sends the selfie and deletes it from the device', async () => {
   await press('Send selfie');
 
   expect(await screen.findByText('Your selfie is in review')).toBeOnTheScreen();
-  expect(getPostedBodies('/verification')).toEqual([{ selfieId: 'upload-1' }]);
+  expect(getRequestBodies('post', '/verification')).toEqual([
+    { selfieId: 'upload-1' },
+  ]);
   await waitFor(() => expect(device.getState().deletedImages).toHaveLength(1));
 });
 

@@ -8,12 +8,16 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import { buildMe, launchSignedIn, server } from '../../../../dev/testing';
+import {
+  buildMe,
+  getRequestBodies,
+  launchSignedIn,
+  server,
+} from '../../../../dev/testing';
 import { fakeSocket } from '../../../../dev/testing/fakeSocket';
 import {
   buildReport,
   buildWarning,
-  getPostedBodies,
   serveList,
 } from '../../../../dev/testing/reports';
 import { Providers } from '../../../app/Providers';
@@ -105,7 +109,7 @@ test('repeats an acknowledgement that did not reach the server', async () => {
   await emitEvent('connect');
 
   await waitFor(() =>
-    expect(getPostedBodies(ACKNOWLEDGE_PATH)).toHaveLength(2),
+    expect(getRequestBodies('post', ACKNOWLEDGE_PATH)).toHaveLength(2),
   );
   expect(screen.queryByText(WARNING_TITLE)).toBeNull();
 });

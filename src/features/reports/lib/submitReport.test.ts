@@ -1,8 +1,11 @@
 import { buildLocalImage } from '../../../../dev/gateways';
-import { launchSignedIn, server } from '../../../../dev/testing';
+import {
+  getRequestBodies,
+  launchSignedIn,
+  server,
+} from '../../../../dev/testing';
 import {
   buildReport,
-  getPostedBodies,
   REPORT_TEXT,
   RUI,
   TIAGO,
@@ -31,7 +34,7 @@ test.each([
   await submitReport(account, draft);
   await submitReport(account, { ...draft, [fieldName]: value });
 
-  const [first, second] = getPostedBodies('/reports');
+  const [first, second] = getRequestBodies('post', '/reports');
   expect(second.id).not.toBe(first.id);
 });
 
@@ -46,7 +49,7 @@ test('a change of shouldBlock or of outer spaces keeps the report id', async () 
     description: `${REPORT_TEXT} `,
   });
 
-  const [first, second] = getPostedBodies('/reports');
+  const [first, second] = getRequestBodies('post', '/reports');
   expect(second.id).toBe(first.id);
 });
 

@@ -3,13 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   closeRuntime,
   getAccount,
+  getRequestBodies,
   launchRuntime,
   launchSignedIn,
   server,
 } from '../../../../dev/testing';
 import {
   disconnectServer,
-  getRequestBodies,
   LIA,
   PEDRO,
   reconnectServer,

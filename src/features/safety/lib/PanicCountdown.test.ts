@@ -2,13 +2,13 @@ import { createFakeDevice } from '../../../../dev/gateways';
 import {
   closeRuntime,
   getAccount,
+  getRequestBodies,
   launchRuntime,
   launchSignedIn,
   server,
 } from '../../../../dev/testing';
 import {
   disconnectServer,
-  getRequestBodies,
   LIA,
   PEDRO,
   serveSafetyRoutes,
