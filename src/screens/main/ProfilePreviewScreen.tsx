@@ -1,10 +1,10 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 
+import { Footnote } from '../../components/Footnote';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../context/AccountContext';
-import { Footnote } from '../../features/profile/components/Footnote';
 import { ProfileDetails } from '../../features/profile/components/ProfileDetails';
 import type { MainScreenProps } from '../../navigation/types';
 

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { Footnote } from '../../features/profile/components/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { BioField } from '../../features/profile/components/ProfileTextFields';
 import { SetupScreen } from '../../features/profile/components/SetupScreen';
 import type { ProfileValues } from '../../features/profile/lib/profileValues';

@@ -5,8 +5,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Footnote } from '../../components/Footnote';
 import { useService } from '../../context/AccountContext';
-import { Footnote } from '../../features/profile/components/Footnote';
 import { PhotosField } from '../../features/profile/components/PhotosField';
 import { SetupScreen } from '../../features/profile/components/SetupScreen';
 import { MAX_PHOTO_COUNT } from '../../features/profile/lib/profileRules';

@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Icon, type IconComponent } from '../../../components/Icon';
+import { Footnote } from '../../../components/Footnote';
 import { IconDisc } from '../../../components/IconDisc';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
@@ -24,12 +24,7 @@ import {
 import { runDetached } from '../../../lib/logError';
 import { SECOND_MS } from '../../../lib/time';
 import { useNow } from '../../../lib/useNow';
-import {
-  applyOpacity,
-  spacing,
-  useTheme,
-  type TextColor,
-} from '../../../theme';
+import { applyOpacity, spacing, useTheme } from '../../../theme';
 import { useStopShare } from '../hooks/useStopShare';
 import {
   describeDelivery,
@@ -125,46 +120,27 @@ function ShareStatus({ share, now }: { share: LocalShare; now: number }) {
   });
   return (
     <View style={styles.status}>
-      <StatusLine
-        icon={delivery.isHealthy ? CircleCheck : TriangleAlert}
-        color={delivery.isHealthy ? 'success' : 'warning'}
-        message={delivery.message}
-      />
-      {hasBackgroundFailed && (
-        <StatusLine
+      {delivery.isHealthy ? (
+        <Footnote
+          icon={CircleCheck}
+          iconColor="success"
+          text={delivery.message}
+        />
+      ) : (
+        <Footnote
           icon={TriangleAlert}
           color="warning"
-          message="Keep Nearish open: your phone won’t let it update in the background."
+          text={delivery.message}
         />
       )}
-      <StatusLine
-        icon={Info}
-        color="textSecondary"
-        message={describeTextStatus(share)}
-      />
-    </View>
-  );
-}
-
-interface StatusLineProps {
-  icon: IconComponent;
-  color: TextColor;
-  message: string;
-}
-
-function StatusLine({ icon, color, message }: StatusLineProps) {
-  return (
-    <View style={styles.line}>
-      <View style={styles.lineIcon}>
-        <Icon icon={icon} size="sm" color={color} />
-      </View>
-      <Text
-        variant="footnote"
-        color={color === 'warning' ? color : 'textSecondary'}
-        style={styles.fill}
-      >
-        {message}
-      </Text>
+      {hasBackgroundFailed && (
+        <Footnote
+          icon={TriangleAlert}
+          color="warning"
+          text="Keep Nearish open: your phone won’t let it update in the background."
+        />
+      )}
+      <Footnote icon={Info} text={describeTextStatus(share)} />
     </View>
   );
 }
@@ -174,8 +150,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
   status: { gap: spacing.xs },
-  line: { flexDirection: 'row', gap: spacing.sm },
-  lineIcon: { paddingTop: spacing.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.md },
 });
