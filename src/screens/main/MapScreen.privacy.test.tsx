@@ -16,6 +16,7 @@ import { offsetPosition } from '../../lib/distance';
 import { MapScreen } from './MapScreen';
 
 const FAR_POSITION = offsetPosition(START_POSITION, { north: 1000 });
+const UNCONFIRMED_MESSAGE = /you may be on the map until we connect/;
 const OFFER_TITLE = 'Stay off the map at home?';
 
 beforeEach(() => {
@@ -116,7 +117,7 @@ describe('geofences', () => {
       account.getService(createGeofenceStore).add('Home', START_POSITION),
     );
     expect(screen.getByText('You’re near Home')).toBeOnTheScreen();
-    expect(screen.getByText(/Taking you off the map/)).toBeOnTheScreen();
+    expect(screen.getByText(UNCONFIRMED_MESSAGE)).toBeOnTheScreen();
 
     await advanceSeconds(10);
     expect(screen.getByText(/you’re not on anyone’s map/)).toBeOnTheScreen();
@@ -164,5 +165,27 @@ describe('geofences', () => {
     expect(
       server.history.put.slice(-2).map(({ data }) => JSON.parse(data)),
     ).toMatchObject([FAR_POSITION, { hidden: false }]);
+  });
+
+  test('claims no concealment after an exit report whose response was lost', async () => {
+    const { account, device } = await renderMap();
+    await act(() =>
+      account.getService(createGeofenceStore).add('Home', START_POSITION),
+    );
+    await advanceSeconds(20);
+    server.onPut('/presence').timeout();
+
+    await act(async () => device.update({ position: FAR_POSITION }));
+    await act(async () => device.update({ position: START_POSITION }));
+
+    expect(screen.getByText(UNCONFIRMED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('a second device claims no concealment before its report is confirmed', async () => {
+    const { account } = await renderMap();
+
+    act(() => account.setMe({ usesGeofences: true }));
+
+    expect(screen.getByText('You may still be on the map')).toBeOnTheScreen();
   });
 });

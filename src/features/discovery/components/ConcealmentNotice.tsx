@@ -40,7 +40,11 @@ export function ConcealmentNotice({
     case 'missingGeofences':
       return (
         <NoticeCard
-          title="You’re hidden"
+          title={
+            concealment.isConfirmed
+              ? 'You’re hidden'
+              : 'You may still be on the map'
+          }
           message="Your private places aren’t on this phone yet."
           action={{ label: 'Review', onPress: openGeofences }}
         />
@@ -53,7 +57,7 @@ export function ConcealmentNotice({
           message={
             concealment.isConfirmed
               ? 'It’s a private place, so you’re not on anyone’s map.'
-              : 'It’s a private place. Taking you off the map…'
+              : 'It’s private, but you may be on the map until we connect.'
           }
           action={{
             label: 'Manage',

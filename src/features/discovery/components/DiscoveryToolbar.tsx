@@ -138,7 +138,7 @@ function HiddenControl() {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isHidden, isPending, setHidden } = useHiddenMode();
-  const isInsideGeofence = usePresence(state => state.report?.insideGeofence);
+  const isInsideGeofence = usePresence(state => state.isConcealed);
   const shownState = isInsideGeofence ? 'insideGeofence' : 'visible';
   const { label, icon, color } =
     VISIBILITY_APPEARANCES[isHidden ? 'hidden' : shownState];

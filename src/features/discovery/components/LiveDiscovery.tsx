@@ -78,7 +78,7 @@ export function LiveDiscovery() {
         }}
         entries={hasMembers ? view.entries : NO_ENTRIES}
         totalCount={hasMembers ? list.totalCount : 0}
-        isConcealed={concealment !== null}
+        isConcealed={concealment?.isConfirmed ?? false}
         activity={getActivity(view, list)}
         onShowAll={() => changeStop(SheetStop.Full)}
       />

@@ -221,4 +221,18 @@ describe('with geofences', () => {
 
     expect(getReports()).toHaveLength(1);
   });
+
+  test('reports re-entry after an exit report whose response was lost', async () => {
+    const { account, device } = await startReporter();
+    await account.getService(createGeofenceStore).add('Home', START_POSITION);
+    await advanceTimers(20);
+    server.onPut('/presence').timeout();
+    device.update({ position: FAR_POSITION });
+    await advanceTimers(1);
+
+    device.update({ position: START_POSITION });
+    await advanceTimers(10);
+
+    expect(getReports().at(-1).insideGeofence).toBe(true);
+  });
 });

@@ -36,8 +36,10 @@ export interface PresenceState {
   fixStatus: FixStatus;
   /** The position of the latest usable fix. */
   position: Coordinates | null;
-  /** What the server holds; null while it is not known to hold a presence. */
+  /** The last confirmed report; null while the server is not known to hold one. */
   report: PresenceReport | null;
+  /** Whether the last report sent had `insideGeofence` and was confirmed. */
+  isConcealed: boolean;
   /** The count of confirmed reports that may have changed who is nearby. */
   moveCount: number;
   city: City | null;
@@ -51,6 +53,7 @@ export class PresenceReporter {
     fixStatus: 'searching',
     position: null,
     report: null,
+    isConcealed: false,
     moveCount: 0,
     city: null,
     error: null,
@@ -199,9 +202,7 @@ export class PresenceReporter {
 
   private buildDueReport(): PresenceReport | null {
     const report = this.buildReport();
-    return report && isDue(report, this.store.getState().report)
-      ? report
-      : null;
+    return report && isDue(report, this.store.getState()) ? report : null;
   }
 
   private reportIfDue(): void {
@@ -227,6 +228,10 @@ export class PresenceReporter {
 
   private async sendReport(report: PresenceReport): Promise<void> {
     const { position, insideGeofence } = report;
+    if (!insideGeofence) {
+      // The server may apply a request whose response is lost.
+      this.store.setState({ isConcealed: false });
+    }
     const { city } = await updatePresence(this.account.http, {
       ...position,
       insideGeofence,
@@ -237,6 +242,7 @@ export class PresenceReporter {
         hasMoved(previous.position, position, REPORT_DISTANCE_METERS);
       return {
         report,
+        isConcealed: insideGeofence,
         city,
         error: null,
         moveCount: isMove ? moveCount + 1 : moveCount,
@@ -269,11 +275,12 @@ export class PresenceReporter {
 
 function isDue(
   report: PresenceReport,
-  previous: PresenceReport | null,
+  { report: previous, isConcealed }: PresenceState,
 ): boolean {
   return (
     !previous ||
     previous.insideGeofence !== report.insideGeofence ||
+    isConcealed !== report.insideGeofence ||
     Math.abs(report.sentAt - previous.sentAt) >= REPORT_INTERVAL_MS ||
     hasMoved(previous.position, report.position, REPORT_DISTANCE_METERS)
   );
