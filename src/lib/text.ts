@@ -3,6 +3,11 @@ export function countCharacters(text: string): number {
   return Array.from(text.trim().normalize('NFC')).length;
 }
 
+/** The form in which the server stores a single-line text. */
+export function normalizeLine(text: string): string {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
 /** A key under which texts that differ in case, accents or spacing are equal. */
 export function foldText(text: string): string {
   return text

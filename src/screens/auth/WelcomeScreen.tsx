@@ -6,8 +6,8 @@ import { Text } from '../../components/Text';
 import { useSessionState } from '../../context/RuntimeContext';
 import { SignOutNotice } from '../../features/auth/components/SignOutNotice';
 import { WelcomeIllustration } from '../../features/auth/components/WelcomeIllustration';
-import { useIsShortScreen } from '../../features/auth/hooks/useIsShortScreen';
 import { EmergencyCallLink } from '../../features/safety/components/EmergencyCallLink';
+import { useIsShortScreen } from '../../lib/useIsShortScreen';
 import type { AuthScreenProps } from '../../navigation/AuthNavigator';
 import { createThemedStyles, spacing } from '../../theme';
 

@@ -11,10 +11,10 @@ import { PhotoPin, RadiusLabel } from '../../components/MapMarkers';
 import { useAccount, useMe } from '../../context/AccountContext';
 import { usePermissionStatus } from '../../context/RuntimeContext';
 import { Fact } from '../../features/auth/components/Fact';
-import { useIsShortScreen } from '../../features/auth/hooks/useIsShortScreen';
 import { SetupScreen } from '../../features/profile/components/SetupScreen';
 import { finishSetup } from '../../features/profile/lib/setupDraft';
 import { runDetached } from '../../lib/logError';
+import { useIsShortScreen } from '../../lib/useIsShortScreen';
 import { createThemedStyles, radius, spacing } from '../../theme';
 
 const MAP_HEIGHT_FRACTION = 0.3;

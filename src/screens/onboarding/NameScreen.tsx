@@ -6,11 +6,8 @@ import { useMe } from '../../context/AccountContext';
 import { Fact } from '../../features/auth/components/Fact';
 import { NameField } from '../../features/profile/components/ProfileTextFields';
 import { SetupScreen } from '../../features/profile/components/SetupScreen';
-import {
-  normalizeLine,
-  type ProfileValues,
-} from '../../features/profile/lib/profileValues';
-import { formatNameAndAge } from '../../lib/text';
+import { type ProfileValues } from '../../features/profile/lib/profileValues';
+import { formatNameAndAge, normalizeLine } from '../../lib/text';
 import type { OnboardingScreenProps } from '../../navigation/OnboardingNavigator';
 
 export function NameScreen({ navigation }: OnboardingScreenProps) {

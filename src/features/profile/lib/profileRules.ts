@@ -1,11 +1,7 @@
 import type { FieldErrors, ResolverResult } from 'react-hook-form';
 
-import { countCharacters } from '../../../lib/text';
-import {
-  addInterest,
-  normalizeLine,
-  type ProfileValues,
-} from './profileValues';
+import { countCharacters, normalizeLine } from '../../../lib/text';
+import { addInterest, type ProfileValues } from './profileValues';
 
 const MIN_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 30;

@@ -1,5 +1,6 @@
 import type { Me, Schemas } from '../../../api/types';
 import type { LocalImage } from '../../../gateways';
+import { normalizeLine } from '../../../lib/text';
 import { includesInterest } from './interests';
 
 /** A photo of the saved profile, or one just picked on this device. */
@@ -22,11 +23,6 @@ export function getProfileValues(me: Me): ProfileValues {
 
 export function isLocalImage(photo: ProfilePhoto): photo is LocalImage {
   return 'uri' in photo;
-}
-
-/** The form in which the server stores a single-line text. */
-export function normalizeLine(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns `interests` itself when `text` is blank or already among them. */

@@ -3,7 +3,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { formatCount } from '../../../lib/text';
+import { formatCount, normalizeLine } from '../../../lib/text';
 import { formatReportTitle } from '../lib/describeReport';
 import type { ReportDraft } from '../lib/reportDraft';
 
@@ -36,7 +36,7 @@ export function DraftList({ drafts, onOpen }: DraftListProps) {
 }
 
 function formatExcerpt({ description, screenshots }: ReportDraft): string {
-  const characters = Array.from(description.trim().replace(/\s+/g, ' '));
+  const characters = Array.from(normalizeLine(description));
   const ellipsis = characters.length > EXCERPT_LENGTH ? '…' : '';
   return (
     characters.slice(0, EXCERPT_LENGTH).join('') + ellipsis ||

@@ -16,7 +16,7 @@ export const CATEGORY_LABELS: Record<ReportCategory, string> = {
 export const CATEGORIES = Object.keys(CATEGORY_LABELS) as ReportCategory[];
 
 export function validateDescription(description: string): string | true {
-  const length = countCharacters(description.normalize('NFC'));
+  const length = countCharacters(description);
   if (length < MIN_DESCRIPTION_LENGTH) {
     return `Tell us a little more: at least ${MIN_DESCRIPTION_LENGTH} characters.`;
   }

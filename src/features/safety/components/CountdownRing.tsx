@@ -7,6 +7,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '../../../components/Text';
+import { useIsShortScreen } from '../../../lib/useIsShortScreen';
 import {
   applyOpacity,
   createThemedStyles,
@@ -23,15 +24,13 @@ export function CountdownRing({ secondsLeft }: { secondsLeft: number }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
   const isMotionReduced = useReducedMotion();
   const [initialSeconds] = useState(secondsLeft);
   const ringSize = Math.max(176, Math.min(240, height * 0.29));
   const discSize = ringSize - 4 * RING_WIDTH;
   return (
-    <View
-      role="timer"
-      style={[styles.glow, height < 700 && styles.compactGlow]}
-    >
+    <View role="timer" style={[styles.glow, isShort && styles.compactGlow]}>
       <CountdownCircleTimer
         isPlaying
         duration={COUNTDOWN_SECONDS}

@@ -7,6 +7,7 @@ import {
   fetchTrustedContacts,
   type TrustedContact,
 } from '../../../api/safety';
+import { normalizeLine } from '../../../lib/text';
 import type { Account } from '../../../session/Account';
 import type {
   StoredValue,
@@ -70,7 +71,7 @@ export class ContactBook {
   addContact(name: string, phoneE164: string): Promise<void> {
     const contact = {
       id: createUuid(),
-      name: Array.from(name.replace(/\s+/g, ' ').trim())
+      name: Array.from(normalizeLine(name))
         .slice(0, MAX_CONTACT_NAME_LENGTH)
         .join(''),
       phoneE164,

@@ -56,7 +56,7 @@ export class ShareUploader {
     }
   }
 
-  /** Shares sync side by side, so that one's failure never delays a panic. */
+  /** Shares sync concurrently, so that one's failure does not block another. */
   private async synchronize(): Promise<void> {
     const results = await Promise.allSettled(
       this.shares.get().map(share => this.synchronizeShare(share)),
