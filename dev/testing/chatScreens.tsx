@@ -15,14 +15,26 @@ type RenderOptions = SignedInOptions & RouteOptions & { launch?: Launch };
 
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 5000 };
 const ROW_LAYOUT = { ...LIST_LAYOUT, height: 64 };
+const SCROLL_AT_START = {
+  contentOffset: { x: 0, y: 0 },
+  contentSize: LIST_LAYOUT,
+  layoutMeasurement: LIST_LAYOUT,
+};
 const DESTINATIONS = ['Chat', 'ChatRequests', 'MemberProfile', 'Report'];
-const FRAME_MS = 16;
-const SETTLE_FRAME_COUNT = 2;
+/**
+ * In Jest, `requestAnimationFrame` is a zero timeout, so a millisecond is a
+ * frame. Legend List aborts its initial scroll after 8 frames without a layout.
+ */
+const FRAME_MS = 1;
+const SETTLE_FRAME_COUNT = 5;
 
 // The mocked scroll view has no native node, which Reanimated warns about.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
-/** Legend List shows its rows only once it and they have been measured. */
+/**
+ * Sends the native events that Legend List waits for: layouts before it shows
+ * rows, and a scroll event before it ends its initial scroll.
+ */
 function layOutLists(): void {
   for (const list of screen.queryAllByTestId(/-list$/)) {
     fireEvent(list, 'layout', { nativeEvent: { layout: LIST_LAYOUT } });
@@ -34,6 +46,7 @@ function layOutLists(): void {
         row.props.onLayout({ nativeEvent: { layout: ROW_LAYOUT } }),
       ),
     );
+    fireEvent.scroll(list, { nativeEvent: SCROLL_AT_START });
   }
 }
 
