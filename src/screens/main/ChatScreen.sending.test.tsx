@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../dev/gateways';
 import {
@@ -13,7 +13,7 @@ import {
   sendMessage,
   typeMessage,
 } from '../../../dev/testing/chatScreens';
-import { fakeSocket } from '../../../dev/testing/fakeSocket';
+import { fakeSocket, NO_ACK } from '../../../dev/testing/fakeSocket';
 import * as bubbleModule from '../../features/chat/components/MessageBubble';
 
 let chatServer: FakeChatServer;
@@ -61,6 +61,54 @@ describe('the composer', () => {
     typeMessage('e\u0301'.repeat(990));
 
     expect(screen.getByText('10 characters left')).toBeOnTheScreen();
+  });
+});
+
+describe('a pending message', () => {
+  beforeEach(() => chatServer.startConversation(ANA));
+
+  async function sendAndOpenMenu() {
+    await sendMessage('Oops');
+    await runAndSettle(() => fireEvent(screen.getByText('Oops'), 'longPress'));
+  }
+
+  async function renderOfflineThread() {
+    const { device } = await renderThread();
+    await runAndSettle(() => device.update({ isOnline: false }));
+    return device;
+  }
+
+  test('is never sent once it is deleted', async () => {
+    const device = await renderOfflineThread();
+    await sendAndOpenMenu();
+
+    await pressButton('Delete message');
+    await runAndSettle(() => device.update({ isOnline: true }));
+
+    expect(screen.queryByText('Oops')).toBeNull();
+    expect(chatServer.listOwnBodies()).not.toContain('Oops');
+  });
+
+  test('offers no Delete while its ack is outstanding', async () => {
+    await renderThread();
+    fakeSocket.handleRequest = () => NO_ACK;
+
+    await sendAndOpenMenu();
+
+    expect(screen.getByRole('button', { name: 'Copy' })).toBeOnTheScreen();
+    expect(screen.queryByText('Delete message')).toBeNull();
+  });
+
+  test('stays, and says why, when it leaves while its menu is open', async () => {
+    const device = await renderOfflineThread();
+    await sendAndOpenMenu();
+    fakeSocket.handleRequest = () => NO_ACK;
+    await runAndSettle(() => device.update({ isOnline: true }));
+
+    await pressButton('Delete message');
+
+    expect(screen.getByText(/Too late to delete/)).toBeOnTheScreen();
+    expect(screen.getByText('Oops')).toBeOnTheScreen();
   });
 });
 

@@ -1,14 +1,8 @@
-import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet, View } from 'react-native';
 
-import { useDialogs } from '../../../components/DialogProvider';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import {
-  useDateFormatters,
-  useGateways,
-} from '../../../context/RuntimeContext';
-import { runDetached } from '../../../lib/logError';
+import { useDateFormatters } from '../../../context/RuntimeContext';
 import {
   applyOpacity,
   createThemedStyles,
@@ -16,7 +10,7 @@ import {
   spacing,
   targetSize,
 } from '../../../theme';
-import { useCopyText } from '../hooks/useCopyText';
+import { useMessageMenu } from '../hooks/useMessageMenu';
 import type { MessageRow } from '../lib/threadRows';
 import { STATUS_LABELS, StatusIcon } from './StatusIcon';
 
@@ -27,26 +21,12 @@ interface MessageBubbleProps {
 
 export function MessageBubble({ row, peerName }: MessageBubbleProps) {
   const styles = useStyles();
-  const dialogs = useDialogs();
-  const copyText = useCopyText();
-  const { haptics } = useGateways();
-  const { formatDate, formatTime } = useDateFormatters();
+  const openMenu = useMessageMenu(row, peerName);
+  const { formatTime } = useDateFormatters();
   const { body, sentAt, status } = row;
   const isOwn = status !== 'received';
   const isDelivered = status === 'sent' || status === 'read';
   const time = formatTime(sentAt);
-
-  async function openMenu(): Promise<void> {
-    haptics.trigger('selection');
-    const shouldCopy = await dialogs.choose({
-      title: isOwn ? 'Your message' : `Message from ${peerName}`,
-      message: `${formatDate(sentAt)}, ${time}`,
-      options: [{ value: true, label: 'Copy', icon: Copy }],
-    });
-    if (shouldCopy) {
-      copyText(body);
-    }
-  }
 
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
@@ -56,9 +36,9 @@ export function MessageBubble({ row, peerName }: MessageBubbleProps) {
             ? `You: ${body}, ${time}, ${STATUS_LABELS[status]}`
             : `${peerName}: ${body}, ${time}`
         }
-        accessibilityActions={[{ name: 'copy', label: 'Copy' }]}
-        onAccessibilityAction={() => copyText(body)}
-        onLongPress={() => runDetached('Opening the message menu', openMenu())}
+        accessibilityActions={[{ name: 'longpress', label: 'Message options' }]}
+        onAccessibilityAction={openMenu}
+        onLongPress={openMenu}
         style={[
           styles.bubble,
           isOwn ? styles.ownTail : styles.peerTail,

@@ -43,6 +43,8 @@ export interface OutboxEntry {
   body: string;
   /** Epoch milliseconds. */
   createdAt: number;
+  /** True once the socket has carried it, so the server may have stored it. */
+  isTransmitted: boolean;
   /** Null while the message is pending. */
   refusal: Refusal | null;
 }
@@ -90,21 +92,42 @@ export class Outbox {
     this.update(entries => entries.filter(item => item.clientId !== clientId));
   }
 
+  /** Removes a pending entry. Returns false if it has left the device. */
+  cancel(clientId: string): boolean {
+    const isCancelable = this.entries
+      .get()
+      .some(item => item.clientId === clientId && !item.isTransmitted);
+    if (isCancelable) {
+      this.remove(clientId);
+    }
+    return isCancelable;
+  }
+
   /** Oldest first. */
   listEntries(userId: string): OutboxEntry[] {
     return this.entries.get().filter(item => item.recipient.userId === userId);
   }
 
-  private append(fields: Omit<OutboxEntry, 'createdAt' | 'refusal'>): void {
+  private append(
+    fields: Pick<OutboxEntry, 'clientId' | 'recipient' | 'body'>,
+  ): void {
     this.update(entries => [
       ...entries.filter(item => item.clientId !== fields.clientId),
-      { ...fields, createdAt: Date.now(), refusal: null },
+      { ...fields, createdAt: Date.now(), isTransmitted: false, refusal: null },
     ]);
     this.flush();
   }
 
   private update(getNext: (entries: OutboxEntry[]) => OutboxEntry[]): void {
     runDetached('Storing the outbox', this.entries.update(getNext));
+  }
+
+  private updateEntry(clientId: string, changes: Partial<OutboxEntry>): void {
+    this.update(entries =>
+      entries.map(item =>
+        item.clientId === clientId ? { ...item, ...changes } : item,
+      ),
+    );
   }
 
   private flush(): void {
@@ -118,6 +141,7 @@ export class Outbox {
   private async send(entry: OutboxEntry): Promise<void> {
     const { clientId, recipient, body } = entry;
     this.isSending = true;
+    this.updateEntry(clientId, { isTransmitted: true });
     try {
       const payload = { clientId, recipientId: recipient.userId, body };
       const ack = await this.socket.request('message:send', payload);
@@ -128,10 +152,7 @@ export class Outbox {
         this.scheduleRetry(error);
         return;
       }
-      const refusal = buildRefusal(error);
-      this.update(entries =>
-        entries.map(item => (item === entry ? { ...item, refusal } : item)),
-      );
+      this.updateEntry(clientId, { refusal: buildRefusal(error) });
       this.listener.onRefusal(entry);
     } finally {
       this.isSending = false;

@@ -78,6 +78,7 @@ test('shows a message once when it arrives before its ack', () => {
     recipient: ANA,
     body: 'Hello',
     createdAt: Date.parse(messages[0].sentAt),
+    isTransmitted: false,
     refusal: null,
   };
 
