@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { ConversationSection } from '../../../api/conversations';
@@ -8,6 +8,7 @@ import {
   useStoredValue,
 } from '../../../context/AccountContext';
 import { runDetached } from '../../../lib/logError';
+import { usePullToRefresh } from '../../../lib/usePullToRefresh';
 import { createChat } from '../lib/Chat';
 import { buildChatListItems, type ChatListItem } from '../lib/chatListItems';
 import { selectSummary } from '../lib/ConversationList';
@@ -33,7 +34,7 @@ export function useChatList(section: ConversationSection): ChatList {
   const list = useService(createChat).conversations;
   const state = useStore(list.store);
   const outboxEntries = useStoredValue(storedOutbox);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh } = usePullToRefresh(list.refresh);
   const { conversations } = state;
 
   const items = useMemo(
@@ -50,13 +51,7 @@ export function useChatList(section: ConversationSection): ChatList {
     isLoadingMore: state.isLoadingMore,
     isRefreshing,
     error: state.error,
-    refresh() {
-      setIsRefreshing(true);
-      runDetached(
-        'Refreshing chats',
-        list.refresh().finally(() => setIsRefreshing(false)),
-      );
-    },
+    refresh,
     loadMore: () => runDetached('Loading more chats', list.loadMore(section)),
   };
 }
