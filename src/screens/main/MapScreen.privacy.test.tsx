@@ -86,6 +86,54 @@ describe('Hidden Mode', () => {
 
     expect(getHiddenSwitch()).not.toBeChecked();
   });
+
+  test('a change that was read back is not reported as a failure', async () => {
+    await renderMap({ hidden: true });
+    server.onPut('/me/hidden').timeout();
+    server.onGet('/me').reply(200, buildMe({ hidden: false }));
+
+    await toggleHidden();
+
+    expect(screen.queryByText(/still hidden/)).toBeNull();
+  });
+
+  describe('after going visible with no response and no read-back', () => {
+    async function renderUnconfirmed() {
+      const rendered = await renderMap({ hidden: true });
+      server.onPut('/me/hidden').timeout();
+      server.onGet('/me').timeout();
+      await toggleHidden();
+      return rendered;
+    }
+
+    test('claims nothing about being hidden', async () => {
+      await renderUnconfirmed();
+
+      expect(screen.getByText('You may be visible')).toBeOnTheScreen();
+      expect(screen.queryByText(/You’re (still )?hidden/)).toBeNull();
+      expect(getHiddenSwitch()).not.toBeChecked();
+    });
+
+    test('takes the next answer of the server', async () => {
+      const { account } = await renderUnconfirmed();
+      server.onGet('/me').reply(200, buildMe({ hidden: true }));
+
+      await act(() => account.refreshMe());
+
+      expect(screen.getByText('You’re hidden')).toBeOnTheScreen();
+    });
+  });
+
+  test('going visible offline leaves the member hidden', async () => {
+    const { device } = await renderMap({ hidden: true });
+    act(() => device.update({ isOnline: false }));
+    server.onPut('/me/hidden').networkError();
+    server.onGet('/me').networkError();
+
+    await toggleHidden();
+
+    expect(getHiddenSwitch()).toBeChecked();
+  });
 });
 
 describe('geofences', () => {

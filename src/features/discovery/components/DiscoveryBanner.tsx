@@ -17,7 +17,7 @@ interface DiscoveryBannerProps {
 /** The most urgent problem, if any. */
 export function DiscoveryBanner({ list, hasLostFix }: DiscoveryBannerProps) {
   const isOnline = useIsOnline();
-  const { hasHideFailed, setHidden } = useHiddenMode();
+  const { hasHideFailed, isVisibilityUnconfirmed, setHidden } = useHiddenMode();
 
   if (hasHideFailed) {
     return (
@@ -27,6 +27,16 @@ export function DiscoveryBanner({ list, hasLostFix }: DiscoveryBannerProps) {
         title="You’re not hidden yet"
         message="The change didn’t go through."
         action={{ label: 'Retry', onPress: () => setHidden(true) }}
+      />
+    );
+  }
+  if (isVisibilityUnconfirmed) {
+    return (
+      <Banner
+        icon={Eye}
+        title="You may be visible"
+        message="We couldn’t confirm the change."
+        action={{ label: 'Retry', onPress: () => setHidden(false) }}
       />
     );
   }

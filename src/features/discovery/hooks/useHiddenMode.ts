@@ -1,6 +1,5 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 
-import { updateHidden } from '../../../api/discovery';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { useToasts } from '../../../components/ToastProvider';
 import { useAccount, useMe } from '../../../context/AccountContext';
@@ -8,18 +7,32 @@ import { runDetached } from '../../../lib/logError';
 import { useGeofencePrompts } from '../../geofences/hooks/useGeofencePrompts';
 import { useGeofences } from '../../geofences/hooks/useGeofences';
 import { createGeofenceStore } from '../../geofences/lib/GeofenceStore';
+import {
+  changeHiddenMode,
+  UnconfirmedVisibilityError,
+} from '../lib/changeHiddenMode';
 import { createPresenceReporter } from '../lib/PresenceReporter';
 
 const HIDDEN_MUTATION_KEY = ['discovery', 'hidden'];
 
 export interface HiddenMode {
-  /** The value that the server last confirmed; never optimistic. */
+  /** True only when the server has confirmed it. */
   isHidden: boolean;
   isPending: boolean;
   /** The last attempt to hide failed, and the member is still visible. */
   hasHideFailed: boolean;
+  /** The last attempt to go visible got no response, and may have been applied. */
+  isVisibilityUnconfirmed: boolean;
   /** Shows its own failure message and geofence prompts. */
   setHidden(isHidden: boolean): void;
+}
+
+function describeFailure(error: Error, shouldHide: boolean): string {
+  if (error instanceof UnconfirmedVisibilityError) {
+    return 'We couldn’t confirm the change, so you may be visible.';
+  }
+  const state = shouldHide ? 'visible' : 'hidden';
+  return `You’re still ${state}. ${getErrorMessage(error)}`;
 }
 
 /** Every caller shares the pending and failed states. */
@@ -38,21 +51,17 @@ export function useHiddenMode(): HiddenMode {
           ? account.getService(createGeofenceStore).setUse(false)
           : account.getService(createPresenceReporter).flushReport());
       }
-      return updateHidden(account.http, shouldHide);
+      await changeHiddenMode(account, shouldHide);
     },
-    onSuccess: ({ hidden }) => {
-      account.setMe({ hidden });
+    onSuccess: (_, shouldHide) => {
       account.gateways.haptics.trigger('success');
-      if (!hidden) {
+      if (!shouldHide) {
         runDetached('Offering a geofence', offerGeofence());
       }
     },
     onError: (error, shouldHide) => {
       account.gateways.haptics.trigger('warning');
-      const state = shouldHide ? 'visible' : 'hidden';
-      toasts.showFailure(`You’re still ${state}. ${getErrorMessage(error)}`);
-      // The server may have applied a change whose response was lost.
-      runDetached('Refreshing /me', account.refreshMe());
+      toasts.showFailure(describeFailure(error, shouldHide));
     },
   });
   const lastChange = useMutationState({
@@ -72,6 +81,8 @@ export function useHiddenMode(): HiddenMode {
       !isHidden &&
       lastChange?.status === 'error' &&
       lastChange.variables === true,
+    isVisibilityUnconfirmed:
+      !isHidden && lastChange?.error instanceof UnconfirmedVisibilityError,
     setHidden: shouldHide =>
       runDetached('Changing Hidden Mode', requestChange(shouldHide)),
   };
