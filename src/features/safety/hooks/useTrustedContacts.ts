@@ -25,12 +25,12 @@ export function useAddTrustedContact(): (
   phoneE164: string,
 ) => string | null {
   const contactBook = useService(createContactBook);
-  const reportChange = useChangeReport();
+  const showWriteResult = useWriteResultToast();
 
   return (name, phoneE164) => {
     const refusal = contactBook.findRefusal(phoneE164);
     if (refusal === null) {
-      reportChange(
+      showWriteResult(
         contactBook.addContact(name, phoneE164),
         `${isolateDirection(name.trim())} is now a trusted contact.`,
       );
@@ -44,7 +44,7 @@ export function useRemoveTrustedContact(): (
 ) => Promise<void> {
   const contactBook = useService(createContactBook);
   const dialogs = useDialogs();
-  const reportChange = useChangeReport();
+  const showWriteResult = useWriteResultToast();
 
   return async contact => {
     const name = isolateDirection(contact.name);
@@ -57,7 +57,7 @@ export function useRemoveTrustedContact(): (
       confirmLabel: 'Remove',
     });
     if (isConfirmed) {
-      reportChange(
+      showWriteResult(
         contactBook.removeContact(contact.id),
         `${name} was removed.`,
       );
@@ -65,10 +65,13 @@ export function useRemoveTrustedContact(): (
   };
 }
 
-function useChangeReport(): (change: Promise<void>, message: string) => void {
+function useWriteResultToast(): (
+  write: Promise<void>,
+  message: string,
+) => void {
   const toasts = useToasts();
-  return (change, message) => {
-    change.then(
+  return (write, message) => {
+    write.then(
       () => toasts.showSuccess(message),
       error => {
         logError('Storing trusted contacts', error);

@@ -3,7 +3,7 @@ import { useGateways } from '../../../context/RuntimeContext';
 import type { LocalImage } from '../../../gateways';
 import { logError } from '../../../lib/logError';
 
-export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
+const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
 
 /** Opens the photo library. Explains a failure, and each refusal for size. */
 export function usePickImages(): (maxCount: number) => Promise<LocalImage[]> {
