@@ -264,13 +264,21 @@ describe('drafts', () => {
     expect(screen.getByText('2 of 5')).toBeOnTheScreen();
   });
 
-  test('starts empty for another person, and lists the earlier draft', async () => {
+  test('starts empty for another person', async () => {
     const form = await renderForm(TIAGO);
     await fillForm();
 
     await restartForm(form, RUI);
+
     expect(getDescription()).toHaveDisplayValue('');
+  });
+
+  test('switches between drafts about different people', async () => {
+    const form = await renderForm(TIAGO);
+    await fillForm();
+    await restartForm(form, RUI);
     await fillForm('A different report, about Rui.');
+
     fireEvent.press(screen.getByText('Harassment · Tiago'));
 
     expect(getDescription()).toHaveDisplayValue(REPORT_TEXT);

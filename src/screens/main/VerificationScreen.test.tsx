@@ -80,8 +80,8 @@ test('uploads nothing before Send', async () => {
   expect(server.history.post).toEqual([]);
 });
 
-test('sends the selfie and deletes it from the device', async () => {
-  const { device } = await renderWithCamera();
+test('sends the selfie for review', async () => {
+  await renderWithCamera();
 
   await press('Take a selfie');
   await press('Send selfie');
@@ -90,6 +90,14 @@ test('sends the selfie and deletes it from the device', async () => {
   expect(getRequestBodies('post', '/verification')).toEqual([
     { selfieId: 'upload-1' },
   ]);
+});
+
+test('deletes a sent selfie from the device', async () => {
+  const { device } = await renderWithCamera();
+
+  await press('Take a selfie');
+  await press('Send selfie');
+
   await waitFor(() => expect(device.getState().deletedImages).toHaveLength(1));
 });
 
