@@ -31,6 +31,7 @@ import {
 } from '../../features/discovery/lib/filters';
 import type { MapCanvasProps } from '../../gateways';
 import { offsetPosition } from '../../lib/distance';
+import type { Account } from '../../session/Account';
 import { MapScreen } from './MapScreen';
 
 const Subject = withDiscoveryServices(MapScreen);
@@ -52,6 +53,12 @@ async function renderMap(
   });
   await advanceSeconds(1);
   return rendered;
+}
+
+async function enableVerifiedFilter(account: Account) {
+  const filters = { ...NO_FILTERS, isVerifiedOnly: true };
+  await act(() => account.storage.open(storedFilters).set(filters));
+  await advanceSeconds(1);
 }
 
 describe('members', () => {
@@ -211,11 +218,7 @@ describe('states', () => {
       return [200, { results, nextCursor: null, totalCount: results.length }];
     });
     const { account } = await renderMap();
-    await act(() =>
-      account.storage
-        .open(storedFilters)
-        .set({ ...NO_FILTERS, isVerifiedOnly: true }),
-    );
+    await enableVerifiedFilter(account);
 
     expect(
       await screen.findByText('No one nearby matches your filters'),
@@ -313,12 +316,12 @@ describe('with map tiles', () => {
     const device = createFakeDevice();
     const MapCanvas = jest.fn((_props: MapCanvasProps) => <View />);
     device.gateways.MapCanvas = MapCanvas;
-    await renderMap({}, device);
-    return () => MapCanvas.mock.lastCall![0];
+    const { account } = await renderMap({}, device);
+    return { account, getCanvasProps: () => MapCanvas.mock.lastCall![0] };
   }
 
   test('falls back to the plain canvas after onLoadError', async () => {
-    const getCanvasProps = await renderWithCanvas();
+    const { getCanvasProps } = await renderWithCanvas();
     expect(queryPins()).toHaveLength(0);
 
     act(() => getCanvasProps().onLoadError());
@@ -326,8 +329,23 @@ describe('with map tiles', () => {
     expect(queryPins()).toHaveLength(2);
   });
 
+  test('a filter change moves no pin of a member who stays listed', async () => {
+    const { account, getCanvasProps } = await renderWithCanvas();
+    const getPoint = () => {
+      const { markers } = getCanvasProps();
+      const { x, y } = markers.find(({ id }) => id === BRUNO.userId)!;
+      return { x, y };
+    };
+    const expectedPoint = getPoint();
+    serveNearby([BRUNO]);
+
+    await enableVerifiedFilter(account);
+
+    expect(getPoint()).toEqual(expectedPoint);
+  });
+
   test('follows the member again after recentring', async () => {
-    const getCanvasProps = await renderWithCanvas();
+    const { getCanvasProps } = await renderWithCanvas();
     act(() => getCanvasProps().onGesture());
     expect(getCanvasProps().isFollowing).toBe(false);
 

@@ -152,6 +152,10 @@ function usePinMarkers(
   const pinSlots = useService(createPinSlots);
   const openProfile = useOpenProfile(getNearbyLabel(isOutdated));
   return useMemo(() => {
+    // A list is empty while new filters load, which must not free the slots.
+    if (entries.length === 0) {
+      return [];
+    }
     const slots = pinSlots.assign(entries.map(entry => entry.userId));
     const { pinSize, offsets } = layOutPins(slots, radiusPoints);
     return entries.flatMap(entry => {
