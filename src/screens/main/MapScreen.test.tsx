@@ -8,6 +8,7 @@ import {
 } from '../../../dev/gateways';
 import {
   closeRuntime,
+  getAccount,
   launchRuntime,
   renderInRuntime,
   renderScreen,
@@ -25,6 +26,7 @@ import {
 } from '../../../dev/testing/discovery';
 import { fakeSocket } from '../../../dev/testing/fakeSocket';
 import * as mapMarkers from '../../components/MapMarkers';
+import { refreshVisibility } from '../../features/discovery/lib/discoveryCache';
 import {
   NO_FILTERS,
   storedFilters,
@@ -188,6 +190,21 @@ describe('refreshing', () => {
     await advanceSeconds(1);
 
     expect(queryPins()).toHaveLength(1);
+  });
+
+  test('visibility:update drops a stored list that cannot be refetched', async () => {
+    const { device, runtime } = await renderMap();
+    screen.unmount();
+    closeRuntime(runtime);
+    device.update({ position: null });
+    const restarted = await launchRuntime(device);
+    await renderInRuntime(restarted, Subject);
+    expect(queryPins()).toHaveLength(2);
+
+    act(() => refreshVisibility(getAccount(restarted).queryClient));
+    await advanceSeconds(1);
+
+    expect(queryPins()).toHaveLength(0);
   });
 
   test('reports presence again after presence_required', async () => {

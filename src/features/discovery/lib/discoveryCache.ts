@@ -20,6 +20,11 @@ export type MemberPage = Page<NearbyEntry> & { totalCount?: number };
 
 type MemberListData = InfiniteData<MemberPage>;
 
+const EMPTY_LIST: MemberListData = {
+  pages: [{ results: [], nextCursor: null }],
+  pageParams: [undefined],
+};
+
 function updateMemberLists(
   queryClient: QueryClient,
   getNextData: (data: MemberListData) => MemberListData,
@@ -69,12 +74,18 @@ export function removeCachedMember(
 
 /**
  * For a block or unblock in either direction. The event names no member, so
- * mounted queries are refetched and unmounted profiles and cities are dropped.
+ * active queries are refetched and the data of inactive ones is dropped.
  */
 export function refreshVisibility(queryClient: QueryClient): void {
   for (const queryKey of [discoveryKeys.profiles, discoveryKeys.cityMembers]) {
     queryClient.removeQueries({ queryKey, type: 'inactive' });
   }
+  // Disabled while there is no presence, but still on screen and persisted.
+  queryClient.setQueriesData(
+    { queryKey: discoveryKeys.nearby, type: 'inactive' },
+    EMPTY_LIST,
+    { updatedAt: 0 },
+  );
   runDetached(
     'Refreshing visibility',
     Promise.all([
