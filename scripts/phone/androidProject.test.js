@@ -105,6 +105,13 @@ test('runs in portrait and resizes for the keyboard', () => {
   });
 });
 
+test('keeps a left-to-right layout in every locale', () => {
+  expect(application).toMatchObject({
+    supportsRtl: 'false',
+    replace: 'android:supportsRtl',
+  });
+});
+
 test('signs a release with the release key', () => {
   expect(readFile('app/build.gradle')).toMatch(
     /release \{\s+signingConfig signingConfigs\.release/,

@@ -41,6 +41,7 @@
     </queries>
 
     <!-- The React Native Gradle Plugin sets usesCleartextTraffic to true in debug builds only. -->
+    <!-- The app is in English only. A mirrored layout would reverse the code boxes and the age slider. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -48,9 +49,10 @@
         android:fullBackupContent="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
