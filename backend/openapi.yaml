@@ -2117,6 +2117,10 @@ components:
           minimum: -180
         insideGeofence:
           type: boolean
+        hasGeofences:
+          type: boolean
+          description: Whether this phone holds any. False with `usesGeofences` counts
+            as inside one.
       required:
       - lat
       - lon

@@ -3,6 +3,7 @@ from typing import Any
 from django.db.models.signals import post_save
 from django.dispatch import receiver
 
+from nearish.accounts.events import emit_account_update
 from nearish.accounts.models import User
 from nearish.accounts.signals import (
     account_deactivated,
@@ -17,11 +18,20 @@ from nearish.discovery.visibility import DISCOVERABLE_FIELDS
 
 
 @receiver(post_save, sender=User)
-def handle_user_saved(
+def sync_presence(
     instance: User, created: bool, update_fields: frozenset[str] | None, **kwargs: Any
 ) -> None:
     if not created and (update_fields is None or update_fields & DISCOVERABLE_FIELDS):
         sync_discoverability(user_id=instance.id)
+
+
+@receiver(post_save, sender=User)
+def emit_privacy_change(
+    instance: User, update_fields: frozenset[str] | None, **kwargs: Any
+) -> None:
+    """Keep the member's other phones from showing an outdated Hidden Mode or geofence state."""
+    if update_fields and update_fields & {"hidden", "uses_geofences"}:
+        emit_account_update(instance.id)
 
 
 @receiver([signed_out, account_deactivated, account_deleted])

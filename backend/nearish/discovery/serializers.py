@@ -30,6 +30,11 @@ class PresenceSerializer(serializers.Serializer[Any]):
     lat = serializers.FloatField(min_value=-90, max_value=90)
     lon = serializers.FloatField(min_value=-180, max_value=180)
     insideGeofence = serializers.BooleanField(source="inside_geofence", required=False)
+    hasGeofences = serializers.BooleanField(
+        source="has_geofences",
+        required=False,
+        help_text="Whether this phone holds any. False with `usesGeofences` counts as inside one.",
+    )
 
 
 class PresenceResultSerializer(serializers.Serializer[Any]):

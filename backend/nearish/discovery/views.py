@@ -1,5 +1,4 @@
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
 from django.utils import timezone
@@ -10,7 +9,6 @@ from rest_framework.views import APIView
 
 from nearish.accounts.authentication import AuthenticatedRequest
 from nearish.accounts.permissions import HasProfile
-from nearish.accounts.schema import BearerAuthenticationScheme
 from nearish.cities.geometry import Position
 from nearish.cities.serializers import serialize_city
 from nearish.core.pagination import decode_cursor
@@ -43,9 +41,6 @@ from nearish.discovery.serializers import (
 PRESENCE_LIMIT = RateLimit(name="presence", limit=10, window=timedelta(minutes=1), fail_open=True)
 BLOCK_LIMIT = RateLimit(name="block", limit=200, window=timedelta(hours=1), fail_open=True)
 
-# drf-spectacular would take each authentication subclass for another scheme with the same name.
-ACCESS_TOKEN_AUTH: Any = [{BearerAuthenticationScheme.name: []}]
-
 
 class MemberView(APIView):
     permission_classes = (HasProfile,)
@@ -56,7 +51,6 @@ class PresenceView(MemberView):
 
     @extend_schema(
         operation_id="updatePresence",
-        auth=ACCESS_TOKEN_AUTH,
         request=PresenceSerializer,
         responses=PresenceResultSerializer,
     )
@@ -64,10 +58,12 @@ class PresenceView(MemberView):
         """Report the member's position, at most 10 times a minute. It counts for 10 minutes."""
         data = validate_input(PresenceSerializer, request.data)
         PRESENCE_LIMIT.enforce(request.user.id)
+        # A phone that lacks the member's geofences cannot tell whether it is inside one.
+        lacks_geofences = request.user.uses_geofences and data.get("has_geofences") is False
         city = services.update_presence(
             user=request.user,
             position=Position(data["lat"], data["lon"]),
-            inside_geofence=data.get("inside_geofence", False),
+            inside_geofence=data.get("inside_geofence", False) or lacks_geofences,
         )
         return Response({"city": city and serialize_city(city)})
 
@@ -88,7 +84,6 @@ class NearbyView(MemberView):
 
     @extend_schema(
         operation_id="listNearby",
-        auth=ACCESS_TOKEN_AUTH,
         parameters=[ListQuerySerializer],
         responses=NearbyPageSerializer,
     )
@@ -107,7 +102,6 @@ class CityMembersView(MemberView):
 
     @extend_schema(
         operation_id="listCityMembers",
-        auth=ACCESS_TOKEN_AUTH,
         parameters=[ListQuerySerializer],
         responses=build_page_serializer(NearbyEntrySerializer),
     )

@@ -69,3 +69,29 @@ def test_new_phone_is_listed_only_without_geofences(
     put_presence(sign_in(anonymous_client, neighbour), ORIGIN)
 
     assert list_ids(client.get(list_path)) == ([] if uses_geofences else [str(neighbour.id)])
+
+
+@pytest.mark.parametrize(
+    ("uses_geofences", "has_geofences", "is_listed"),
+    [(True, False, False), (True, True, True), (False, False, True)],
+)
+def test_phone_that_lacks_the_geofences_is_not_listed(
+    client, create_client, list_path, neighbour, uses_geofences, has_geofences, is_listed
+):
+    second_phone = create_client(neighbour)
+    create_client(neighbour).put("/me/geofences", {"usesGeofences": uses_geofences})
+
+    put_presence(second_phone, ORIGIN, hasGeofences=has_geofences)
+
+    assert list_ids(client.get(list_path)) == ([str(neighbour.id)] if is_listed else [])
+
+
+@pytest.mark.parametrize(
+    ("path", "body"), [("/me/hidden", {"hidden": True}), ("/me/geofences", {"usesGeofences": True})]
+)
+def test_another_phone_is_told_of_a_privacy_change(connect_socket, client, user, path, body):
+    socket = connect_socket(user)
+
+    client.put(path, body)
+
+    assert socket.wait_for_event("account:update") == {}

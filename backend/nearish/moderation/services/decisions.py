@@ -5,12 +5,12 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from nearish.accounts.events import emit_account_update
 from nearish.accounts.models import User, UserStatus
 from nearish.accounts.selectors import list_restrictions, select_current_accounts
 from nearish.accounts.services.lifecycle import lift_restriction, restrict_email
 from nearish.accounts.services.locks import lock_user
 from nearish.accounts.services.profiles import set_photos
-from nearish.moderation.events import emit_account_update
 from nearish.moderation.models import QUEUE_ORDER, AuditAction, Report, ReportState, WarningKind
 from nearish.moderation.services.audit import (
     DecisionError,

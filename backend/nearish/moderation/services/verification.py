@@ -3,11 +3,11 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from nearish.accounts.events import emit_account_update
 from nearish.accounts.models import User, VerificationStatus
 from nearish.accounts.services.locks import lock_eligible_user, lock_user
 from nearish.accounts.services.profiles import set_verification_status
 from nearish.core.errors import ApiError, ErrorCode
-from nearish.moderation.events import emit_account_update
 from nearish.moderation.models import AuditAction, VerificationRequest, VerificationState
 from nearish.moderation.services.audit import DecisionError, record_member_decision
 from nearish.uploads.models import UploadPurpose

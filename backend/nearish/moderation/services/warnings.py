@@ -2,9 +2,9 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from nearish.accounts.events import emit_account_update
 from nearish.accounts.models import User
 from nearish.core.errors import ApiError, ErrorCode
-from nearish.moderation.events import emit_account_update
 from nearish.moderation.models import MemberWarning, WarningKind
 
 
