@@ -206,6 +206,32 @@ test('keeps the newest message above the composer', async ({
   await expectAboveComposer('Sent from above');
 });
 
+test('shows the whole introduction above a received request', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const felipe = await createMember('Felipe', {
+    interests: ['Live music', 'Tech', 'Festivals', 'Dancing', 'Street food'],
+  });
+  await sendMessage(
+    felipe,
+    ana,
+    'Hi! I saw you’re into live music. Are you going to the jazz night in the park?',
+  );
+  const phone = await openPhone(ana);
+
+  await openChat(phone, 'Felipe');
+
+  await expect(
+    phone.page.getByText('Live music', { exact: true }),
+  ).toBeVisible();
+  const list = phone.page.getByTestId('message-list');
+  await expect
+    .poll(() => list.evaluate(node => node.scrollHeight - node.clientHeight))
+    .toBe(0);
+});
+
 test('opens the thread of a pressed notification', async ({
   createMember,
   openPhone,

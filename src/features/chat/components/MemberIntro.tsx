@@ -11,6 +11,9 @@ import { useMe } from '../../../context/AccountContext';
 import { spacing } from '../../../theme';
 import { InterestChips } from '../../profile/components/InterestChips';
 
+/** One row, so that the card fits above a request and its panel. */
+const MAX_INTEREST_COUNT = 3;
+
 interface MemberIntroProps {
   participant: Participant;
   profile: MemberProfile | null | undefined;
@@ -47,6 +50,7 @@ export function MemberIntro({
         <InterestChips
           interests={profile.interests}
           sharedWith={me.interests}
+          maxCount={MAX_INTEREST_COUNT}
           isCentered
         />
       )}

@@ -7,24 +7,28 @@ interface InterestChipsProps {
   interests: string[];
   /** The viewer's interests. Those in common come first, highlighted. */
   sharedWith?: string[];
+  maxCount?: number;
   isCentered?: boolean;
 }
 
 export function InterestChips({
   interests,
   sharedWith = [],
+  maxCount,
   isCentered = false,
 }: InterestChipsProps) {
   const shared = findSharedInterests(interests, sharedWith);
   return (
     <ChipGroup style={isCentered && styles.centered}>
-      {[...new Set([...shared, ...interests])].map(interest => (
-        <Chip
-          key={interest}
-          label={interest}
-          isSelected={shared.includes(interest)}
-        />
-      ))}
+      {[...new Set([...shared, ...interests])]
+        .slice(0, maxCount)
+        .map(interest => (
+          <Chip
+            key={interest}
+            label={interest}
+            isSelected={shared.includes(interest)}
+          />
+        ))}
     </ChipGroup>
   );
 }
