@@ -157,6 +157,19 @@ test('shows three of many requests and links to the rest', async () => {
   expect(navigation.getCurrentRoute()?.name).toBe('ChatRequests');
 });
 
+test('does not count a request whose reply is pending', async () => {
+  receiveRequests(5);
+  chatServer.receive(ANA, 'Hello');
+  const { chat, device } = await renderChatScreen(ChatListScreen);
+
+  await runAndSettle(() => {
+    device.update({ isOnline: false });
+    chat.outbox.enqueue(ANA, 'Hi');
+  });
+
+  expect(screen.getByText('See all 5 requests')).toBeOnTheScreen();
+});
+
 describe('the Requests screen', () => {
   test('lists every request', async () => {
     receiveRequests(5);

@@ -10,7 +10,11 @@ import {
 import { runDetached } from '../../../lib/logError';
 import { usePullToRefresh } from '../../../lib/usePullToRefresh';
 import { createChat } from '../lib/Chat';
-import { buildChatListItems, type ChatListItem } from '../lib/chatListItems';
+import {
+  buildChatListItems,
+  countAnsweredRequests,
+  type ChatListItem,
+} from '../lib/chatListItems';
 import { selectSummary } from '../lib/ConversationList';
 import { storedOutbox } from '../lib/Outbox';
 
@@ -45,7 +49,9 @@ export function useChatList(section: ConversationSection): ChatList {
 
   return {
     items,
-    requestCount: selectSummary(state).requestCount,
+    requestCount:
+      selectSummary(state).requestCount -
+      countAnsweredRequests(conversations, outboxEntries),
     hasLoaded: state.hasLoaded,
     hasMore: state.nextCursors[section] !== null,
     isLoadingMore: state.isLoadingMore,

@@ -45,6 +45,16 @@ export function buildChatListItems(
   return [...items.values()].sort((left, right) => right.sentAt - left.sentAt);
 }
 
+/** The received requests that an unsent reply has moved to `chats`. */
+export function countAnsweredRequests(
+  conversations: ConversationMap,
+  outboxEntries: OutboxEntry[],
+): number {
+  return listSection(conversations, 'requests').filter(({ participant }) =>
+    outboxEntries.some(entry => entry.recipient.userId === participant.userId),
+  ).length;
+}
+
 function describeConversation(
   conversation: Conversation,
   accountId: string,
