@@ -76,6 +76,7 @@ export function CityDiscovery({ city }: CityDiscoveryProps) {
             <CityGridSkeleton cellCount={2} />
           </NextPageFooter>
         }
+        onViewableItemsChanged={list.onViewableItemsChanged}
         onEndReached={list.loadNextPage}
         refreshing={list.isRefreshing}
         onRefresh={list.refresh}

@@ -58,8 +58,8 @@ export function LiveDiscovery() {
   const hasNotice = view.kind === 'empty' && concealment !== null;
 
   function changeStop(nextStop: SheetStop): void {
-    if (nextStop === SheetStop.Peek && stop !== SheetStop.Peek) {
-      // A list that was paged too far to be polled resumes from its first page.
+    if (nextStop < stop) {
+      // The pins come from the first pages, which a long list does not refetch.
       runDetached('Refreshing the map', refreshMemberLists(queryClient));
     }
     setStop(nextStop);

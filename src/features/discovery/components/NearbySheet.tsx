@@ -149,6 +149,7 @@ function SheetContent({
               <SkeletonRows rowCount={1} />
             </NextPageFooter>
           }
+          onViewableItemsChanged={list.onViewableItemsChanged}
           onEndReached={list.loadNextPage}
           refreshing={list.isRefreshing}
           onRefresh={list.refresh}

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
+import type { ViewToken } from 'react-native';
 
 import type { MemberListParams, NearbyEntry } from '../../../api/discovery';
 import { cursorPagination, flattenPages } from '../../../api/pagination';
@@ -11,12 +12,9 @@ import { MINUTE_MS, SECOND_MS } from '../../../lib/time';
 import { useNow } from '../../../lib/useNow';
 import { usePullToRefresh } from '../../../lib/usePullToRefresh';
 import { persistedQuery } from '../../../session/queryClient';
-import {
-  MAX_REFETCH_PAGE_COUNT,
-  refreshMemberLists,
-  type MemberPage,
-} from '../lib/discoveryCache';
+import { refreshMemberLists, type MemberPage } from '../lib/discoveryCache';
 import { buildListParams } from '../lib/filters';
+import { findRetainedPage, moveRefetchWindow } from '../lib/refetchWindow';
 import { useDiscoveryFilters } from './useDiscoveryFilters';
 
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
@@ -27,6 +25,10 @@ interface MemberListOptions {
   fetchPage(params: MemberListParams): Promise<MemberPage>;
   isEnabled?: boolean;
   isPersisted?: boolean;
+}
+
+interface ViewabilityChange {
+  viewableItems: ViewToken<NearbyEntry>[];
 }
 
 export interface MemberList {
@@ -40,14 +42,10 @@ export interface MemberList {
   hasNextPageFailed: boolean;
   isRefreshing: boolean;
   loadNextPage(): void;
+  /** For the list view; keeps the members in view among the refetched ones. */
+  onViewableItemsChanged(change: ViewabilityChange): void;
   /** Restarts from the first page, with `isRefreshing` set. */
   refresh(): void;
-}
-
-function isTooLongToRefetch(query: {
-  state: { data?: InfiniteData<unknown> };
-}): boolean {
-  return (query.state.data?.pages.length ?? 0) > MAX_REFETCH_PAGE_COUNT;
 }
 
 /** A filtered, paged list that refreshes while its screen is in front. */
@@ -73,11 +71,11 @@ export function useMemberList({
     ...cursorPagination,
     ...(isPersisted && persistedQuery),
     queryKey: [...queryKey, params],
-    queryFn: ({ pageParam }) => fetchPage({ ...params, cursor: pageParam }),
+    queryFn: ({ queryKey: filteredKey, pageParam: cursor }) =>
+      findRetainedPage(queryClient.getQueryData(filteredKey), cursor) ??
+      fetchPage({ ...params, cursor }),
     enabled: isEnabled,
-    staleTime: current => (isTooLongToRefetch(current) ? 'static' : 0),
-    refetchInterval: current =>
-      isFocused && !isTooLongToRefetch(current) && REFRESH_INTERVAL_MS,
+    refetchInterval: isFocused && REFRESH_INTERVAL_MS,
     refetchOnWindowFocus: isFocused,
     refetchOnReconnect: isFocused,
   });
@@ -104,15 +102,25 @@ export function useMemberList({
     }
   }
 
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems: [first] }: ViewabilityChange) => {
+      if (first) {
+        moveRefetchWindow(queryClient, first.item.userId);
+      }
+    },
+    [queryClient],
+  );
+
   return {
     entries,
-    totalCount: data?.pages[0].totalCount ?? 0,
+    totalCount: data?.pages.at(-1)?.totalCount ?? 0,
     error: hasRefreshFailed ? error : null,
     outdatedMs: data && isOutdated ? ageMs : null,
     hasNextPage,
     hasNextPageFailed: isFetchNextPageError,
     isRefreshing,
     loadNextPage,
+    onViewableItemsChanged,
     refresh,
   };
 }

@@ -12,13 +12,10 @@ export const discoveryKeys = {
   getProfile: (userId: string) => [...discoveryKeys.profiles, userId],
 } as const;
 
-/** A refetch requests every loaded page, so a longer list is not refetched. */
-export const MAX_REFETCH_PAGE_COUNT = 3;
-
 /** Only the nearby list has a `totalCount`. */
 export type MemberPage = Page<NearbyEntry> & { totalCount?: number };
 
-type MemberListData = InfiniteData<MemberPage>;
+export type MemberListData = InfiniteData<MemberPage>;
 
 const EMPTY_LIST: MemberListData = {
   pages: [{ results: [], nextCursor: null }],
@@ -40,7 +37,7 @@ function updateMemberLists(
   }
 }
 
-/** Drops the pages after `pageCount`, then refetches the remaining ones. */
+/** Drops the pages after `pageCount`, then refetches. */
 export function refreshMemberLists(
   queryClient: QueryClient,
   pageCount = 1,
@@ -90,7 +87,7 @@ export function refreshVisibility(queryClient: QueryClient): void {
     'Refreshing visibility',
     Promise.all([
       queryClient.invalidateQueries({ queryKey: discoveryKeys.profiles }),
-      refreshMemberLists(queryClient, MAX_REFETCH_PAGE_COUNT),
+      queryClient.invalidateQueries({ queryKey: discoveryKeys.memberLists }),
     ]),
   );
 }
