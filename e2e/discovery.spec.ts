@@ -285,3 +285,34 @@ test('a member with private places starts hidden on a new phone', async ({
   await expect(page.getByRole('switch', { name: 'Hidden Mode' })).toBeChecked();
   expect((await bruno.api.get('/nearby')).data.results).toEqual([]);
 });
+
+test('a signed-in phone that has not heard of a private place exposes nobody', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana', { position: null });
+  const bruno = await createMember('Bruno');
+  const phone = await openPhone(ana, { device: { position: null } });
+  const { page } = phone;
+  await expect(page.getByText('Can’t find your location')).toBeVisible();
+  await page.route(`${API_URL}/me`, route => route.abort());
+  await ana.api.put('/me/geofences', { usesGeofences: true });
+
+  await phone.updateDevice({ position: bruno.position });
+
+  await expect(getPin(page, 'Bruno')).toBeVisible();
+  expect((await bruno.api.get('/nearby')).data.results).toEqual([]);
+});
+
+test('going visible on one phone shows on the other', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana', { hidden: true });
+  const { page } = await openPhone(ana);
+  await expect(page.getByText('You’re hidden')).toBeVisible();
+
+  await ana.api.put('/me/hidden', { hidden: false });
+
+  await expect(page.getByText('You’re hidden')).toBeHidden();
+});

@@ -40,7 +40,9 @@ function getReports() {
 test('reports the first fix at once', async () => {
   await startReporter();
 
-  expect(getReports()).toEqual([{ ...START_POSITION, insideGeofence: false }]);
+  expect(getReports()).toEqual([
+    { ...START_POSITION, insideGeofence: false, hasGeofences: false },
+  ]);
 });
 
 test('reports once a minute while standing still', async () => {

@@ -29,6 +29,8 @@ export type FixStatus = 'searching' | 'usable' | 'imprecise' | 'unavailable';
 interface PresenceReport {
   position: Coordinates;
   insideGeofence: boolean;
+  /** With false, the server applies `usesGeofences`, which may be newer than ours. */
+  hasGeofences: boolean;
   sentAt: number;
 }
 
@@ -197,7 +199,8 @@ export class PresenceReporter {
       areGeofencesMissing(geofenceState, this.account.me.get().usesGeofences) ||
       findContainingGeofence(geofenceState.geofences, fix) !== undefined;
     const position = { lat: fix.lat, lon: fix.lon };
-    return { position, insideGeofence, sentAt: Date.now() };
+    const hasGeofences = geofenceState.geofences.length > 0;
+    return { position, insideGeofence, hasGeofences, sentAt: Date.now() };
   }
 
   private buildDueReport(): PresenceReport | null {
@@ -227,7 +230,7 @@ export class PresenceReporter {
   }
 
   private async sendReport(report: PresenceReport): Promise<void> {
-    const { position, insideGeofence } = report;
+    const { position, insideGeofence, hasGeofences } = report;
     if (!insideGeofence) {
       // The server may apply a request whose response is lost.
       this.store.setState({ isConcealed: false });
@@ -235,6 +238,7 @@ export class PresenceReporter {
     const { city } = await updatePresence(this.account.http, {
       ...position,
       insideGeofence,
+      hasGeofences,
     });
     this.store.setState(({ report: previous, moveCount }) => {
       const isMove =
