@@ -9,7 +9,7 @@ import {
 import { DiscoveryFiltersScreen } from './DiscoveryFiltersScreen';
 
 function adjustSlider(name: string, actionName: 'increment' | 'decrement') {
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 }
@@ -37,7 +37,7 @@ test('the minimum age stays at 18 or above', async () => {
   adjustSlider('Minimum age', 'decrement');
 
   expect(
-    screen.getByRole('slider', { name: 'Minimum age' }),
+    screen.getByRole('adjustable', { name: 'Minimum age' }),
   ).toHaveAccessibilityValue({ now: 18 });
 });
 

@@ -73,7 +73,8 @@ export function RangeSlider({
         <View
           key={labels[thumbIndex]}
           accessible
-          role="slider"
+          // On iOS, role="slider" sets no adjustable trait for VoiceOver.
+          accessibilityRole="adjustable"
           aria-label={labels[thumbIndex]}
           aria-valuemin={min}
           aria-valuemax={max}
