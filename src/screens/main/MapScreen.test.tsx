@@ -334,7 +334,11 @@ describe('with map tiles', () => {
     const MapCanvas = jest.fn((_props: MapCanvasProps) => <View />);
     device.gateways.MapCanvas = MapCanvas;
     const { account } = await renderMap({}, device);
-    return { account, getCanvasProps: () => MapCanvas.mock.lastCall![0] };
+    return {
+      account,
+      device,
+      getCanvasProps: () => MapCanvas.mock.lastCall![0],
+    };
   }
 
   test('falls back to the plain canvas after onLoadError', async () => {
@@ -344,6 +348,16 @@ describe('with map tiles', () => {
     act(() => getCanvasProps().onLoadError());
 
     expect(queryPins()).toHaveLength(2);
+  });
+
+  test('loads the tiles again on reconnecting', async () => {
+    const { device, getCanvasProps } = await renderWithCanvas();
+    act(() => device.update({ isOnline: false }));
+    act(() => getCanvasProps().onLoadError());
+
+    await act(async () => device.update({ isOnline: true }));
+
+    expect(queryPins()).toHaveLength(0);
   });
 
   test('a filter change moves no pin of a member who stays listed', async () => {

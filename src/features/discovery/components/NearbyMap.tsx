@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { NearbyEntry } from '../../../api/discovery';
@@ -11,6 +11,7 @@ import { PlainMapCanvas } from '../../../components/PlainMapCanvas';
 import { useService } from '../../../context/AccountContext';
 import { useGateways } from '../../../context/RuntimeContext';
 import type { MapCanvasProps, MapMarker } from '../../../gateways';
+import { subscribeToResume } from '../../../session/resume';
 import { applyOpacity, spacing, useTheme } from '../../../theme';
 import { useOpenProfile } from '../hooks/useMemberNavigation';
 import { usePresence } from '../hooks/usePresence';
@@ -49,10 +50,15 @@ export function NearbyMap({
   onShowAll,
 }: NearbyMapProps) {
   const { colors, colorScheme } = useTheme();
-  const { MapCanvas } = useGateways();
+  const gateways = useGateways();
+  const { MapCanvas } = gateways;
   const position = usePresence(state => state.position);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
+  useEffect(
+    () => subscribeToResume(gateways, () => setHasLoadFailed(false)),
+    [gateways],
+  );
 
   const isInactive = activity === 'inactive' || activity === 'unlocated';
   const freeHeight = size.height - insets.top - insets.bottom;
