@@ -32,7 +32,7 @@ export function BlockedUsersScreen() {
         <EmptyState
           icon={ShieldCheck}
           title="You haven’t blocked anyone"
-          message="You can block someone from their profile or your chat with them. They’re never told."
+          message="You can block someone from their profile or your chat with them. We won’t tell them."
         />
       );
     }

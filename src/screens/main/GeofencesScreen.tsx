@@ -68,7 +68,7 @@ export function GeofencesScreen() {
               <ListRow
                 icon={Shuffle}
                 title="A wide, off-centre area"
-                subtitle="It reaches 600 m and is shifted at random, so its edge doesn’t point to your door."
+                subtitle="It reaches 600 m and is shifted at random. Its edge can show your neighbourhood, but not your door."
               />
               <ListRow
                 icon={LockKeyhole}

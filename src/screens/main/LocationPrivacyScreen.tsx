@@ -39,7 +39,7 @@ export function LocationPrivacyScreen() {
           />
         }
         title="Near, never exactly where"
-        message="Other members learn that you’re within 300 m, not your exact position."
+        message="Other members see that you’re within 300 m and which city you’re in, not your exact position."
       />
       {LOCATION_SECTIONS.map(({ title, topics }) => (
         <Section key={title} title={title} color="textSecondary">

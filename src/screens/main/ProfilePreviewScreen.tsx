@@ -29,7 +29,7 @@ export function ProfilePreviewScreen({
       >
         <Footnote
           icon={Eye}
-          text="This is what other members see. Your email, birthday and exact location stay private."
+          text="This is what other members see. It never shows your email, birth date or exact location."
         />
       </ProfileDetails>
     </Screen>

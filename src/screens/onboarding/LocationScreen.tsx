@@ -55,7 +55,7 @@ export function LocationScreen() {
       <Fact
         icon={Lock}
         title="Your exact spot stays private"
-        message="Others only learn you’re within 300&nbsp;m."
+        message="Others see that you’re within 300&nbsp;m, and your city."
       />
       {hidden && (
         <Fact

@@ -23,7 +23,8 @@ export function MissingGeofencesCard() {
       </Text>
       <Text variant="footnote" color="textSecondary">
         They never leave the phone you added them on, so we’re keeping you off
-        the map. Add each one again when you’re there, or carry on without them.
+        the map. Add each one again when you’re there, or carry on without them
+        and show up everywhere while you’re visible, even at home.
       </Text>
       <Button
         label="Carry on without them"

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Building from 'lucide-react-native/icons/building';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Grid from 'lucide-react-native/icons/grid-3x3';
@@ -34,7 +35,7 @@ export const LOCATION_SECTIONS: { title: string; topics: Topic[] }[] = [
         icon: TriangleAlert,
         iconColor: 'warning',
         title: 'The limit of that',
-        body: 'While you’re visible, someone who fakes their GPS could find your square and follow you from one to the next. At home, use a private place or Hidden Mode.',
+        body: 'While you’re visible, someone who fakes their GPS could find your square from anywhere, and follow you from one to the next. So could someone who walks around you. At home, use a private place or Hidden Mode.',
       },
     ],
   },
@@ -44,12 +45,17 @@ export const LOCATION_SECTIONS: { title: string; topics: Topic[] }[] = [
       {
         icon: EyeOff,
         title: 'Hidden Mode',
-        body: 'You’re on no map and in no city list, and can still browse and chat.',
+        body: 'You’re on no map and in no city list, and can still browse and chat. Closing the app isn’t the same: you stay listed for 10 minutes.',
+      },
+      {
+        icon: Ban,
+        title: 'Blocking',
+        body: 'You disappear for that account. They could look for you from another one, which Hidden Mode prevents.',
       },
       {
         icon: House,
         title: 'Private places',
-        body: 'Near a place you mark, you’re hidden automatically. The places stay on this phone. Watching where you vanish over many days could still show the neighbourhood.',
+        body: 'Near a place you mark, you’re on no map and in no city list. The places stay on this phone. Watching where you vanish over many days could still show the neighbourhood.',
       },
     ],
   },
