@@ -360,6 +360,14 @@ describe('with map tiles', () => {
     expect(queryPins()).toHaveLength(0);
   });
 
+  test('a visible member has no dashed ring while offline', async () => {
+    const { device, getCanvasProps } = await renderWithCanvas();
+
+    await act(async () => device.update({ isOnline: false }));
+
+    expect(getCanvasProps().circleStyle.isDashed).toBe(false);
+  });
+
   test('a filter change moves no pin of a member who stays listed', async () => {
     const { account, getCanvasProps } = await renderWithCanvas();
     const getPoint = () => {

@@ -100,7 +100,7 @@ export function NearbyMap({
     markers: [...markers, ...pins],
     circleStyle: {
       strokeColor: isInactive ? colors.textSecondary : colors.primaryText,
-      isDashed: isConcealed || isInactive,
+      isDashed: isConcealed,
       fillColor: applyOpacity(colors.primary, isInactive ? 0 : 0.08),
       outsideColor: colors.mapOutside,
     },
