@@ -1,6 +1,15 @@
-import { expect, findRows, getPortraitPath, test, type Phone } from './support';
+import {
+  API_URL,
+  expect,
+  findRows,
+  getPortraitPath,
+  test,
+  type Phone,
+} from './support';
+import { getPin } from './support/discovery';
 import { ModerationConsole } from './support/moderation';
 import { pressButton } from './support/safety';
+import { submitDeletion } from './support/settings';
 
 async function sendSelfie(phone: Phone): Promise<void> {
   await phone.pickImages(
@@ -63,19 +72,60 @@ test('deletion needs the password, signs the member out and hides them', async (
   await phone.openTab('Profile');
   await pressButton(phone, 'Delete account');
 
-  async function deleteAccount(password: string): Promise<void> {
-    await page.getByLabel('Password', { exact: true }).fill(password);
-    await pressButton(phone, 'Delete my account');
-    await pressButton(phone, 'Delete for good');
-  }
-
-  await deleteAccount('not the password');
+  await submitDeletion(phone, 'not the password');
   await expect(page.getByText('That’s not your password.')).toBeVisible();
-  await deleteAccount(ana.password);
+  await submitDeletion(phone, ana.password);
 
   await expect(page.getByText('Your account was deleted')).toBeVisible();
   expect((await bruno.api.get('/nearby')).data.results).toEqual([]);
   expect(await findRows('accounts.User', { id: ana.id })).toEqual([
     expect.objectContaining({ status: 'deleted', email: null }),
   ]);
+});
+
+test('a deletion whose response is lost leaves nothing on the phone', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const phone = await openPhone(ana);
+  const { page } = phone;
+  await page.route(`${API_URL}/me`, async route => {
+    if (route.request().method() !== 'DELETE') {
+      return route.fallback();
+    }
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.openTab('Profile');
+  await pressButton(phone, 'Delete account');
+
+  await submitDeletion(phone, ana.password);
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain(ana.id);
+});
+
+test('a member whose last photo is removed returns to the map with a new one', async ({
+  page: consolePage,
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana', { photoCount: 1 });
+  await createMember('Bruno');
+  const phone = await openPhone(ana);
+  const moderation = await ModerationConsole.open(consolePage);
+  await moderation.removeFirstPhoto(ana);
+  await pressButton(phone, 'I understand');
+
+  await pressButton(phone, 'Add a photo');
+  await phone.pickImages(
+    phone.page.getByRole('button', { name: 'Add photo' }),
+    [getPortraitPath('Ana', 2)],
+  );
+  await pressButton(phone, 'Save');
+
+  await expect(getPin(phone.page, 'Bruno')).toBeVisible({ timeout: 20_000 });
 });

@@ -87,6 +87,17 @@ export class ModerationConsole {
     await expect(page.getByText(`${caseId} is closed`)).toBeVisible();
   }
 
+  async removeFirstPhoto(member: Member): Promise<void> {
+    const { page } = this;
+    await page.goto(`${API_URL}/console/accounts/user/${member.id}/`);
+    await page
+      .locator('[name=remove_photo-photo_id]')
+      .first()
+      .check({ force: true });
+    await page.locator('[name=remove_photo-note]').fill('Not of the member.');
+    await page.getByRole('button', { name: 'Remove the photo' }).click();
+  }
+
   async reviewSelfie(
     member: Member,
     decision: 'Approve' | 'Reject',
