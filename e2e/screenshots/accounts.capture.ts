@@ -1,10 +1,12 @@
 import {
+  API_URL,
   captureScreen,
   createEmail,
   readMailedCode,
   test,
   updateRows,
 } from '../support';
+import { submitDeletion } from '../support/settings';
 import { getField, pressButton, waitForHeading } from '../support/signUp';
 
 test('welcome and create account', async ({ openPhone }) => {
@@ -54,6 +56,40 @@ test('welcome after a ban', async ({ createMember, openPhone }) => {
   await phone.restartApp();
   await phone.page.getByText('Your account was banned').waitFor();
   await captureScreen(phone.page, 'welcome-banned');
+});
+
+test('welcome after the session ended', async ({ createMember, openPhone }) => {
+  const ana = await createMember('Ana');
+  const { page } = await openPhone(ana);
+  await ana.api.post('/auth/logout', { refresh: ana.tokens.refresh });
+  await page.getByText('Your session has ended').waitFor();
+  await captureScreen(page, 'welcome-expired');
+});
+
+test('welcome after deletion', async ({ createMember, openPhone }) => {
+  const ana = await createMember('Ana');
+  const phone = await openPhone(ana);
+  await phone.openTab('Profile');
+  await pressButton(phone.page, 'Delete account');
+  await submitDeletion(phone, ana.password);
+  await phone.page.getByText('Your account was deleted').waitFor();
+  await captureScreen(phone.page, 'welcome-deleted');
+});
+
+test('recovery after a render error', async ({ createMember, openPhone }) => {
+  const phone = await openPhone(await createMember('Ana'));
+  // The Profile tab cannot render a `photos` of null.
+  await phone.page.route(`${API_URL}/me`, async route => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), photos: null },
+    });
+  });
+  await phone.restartApp();
+  await phone.openTab('Profile');
+  await waitForHeading(phone.page, 'Something went wrong');
+  await captureScreen(phone.page, 'recovery');
 });
 
 test('welcome with large text', async ({ openPhone }) => {

@@ -130,3 +130,14 @@ test('decisions', async ({ page: consolePage, createMember, openPhone }) => {
   await fillReport(largeTextPhone);
   await captureScreen(largeTextPhone.page, 'form-large-text');
 });
+
+test('last photo removed', async ({ page, createMember, openPhone }) => {
+  const maya = await createMember('Maya', { photoCount: 1 });
+  await (await ModerationConsole.open(page)).removeFirstPhoto(maya);
+  const phone = await openPhone(maya);
+  await captureScreen(phone.page, 'notice-photo-removed');
+  await pressButton(phone, 'I understand');
+  await captureScreen(phone.page, 'photo-required');
+  await phone.openTab('Profile');
+  await captureScreen(phone.page, 'settings-without-photo');
+});
