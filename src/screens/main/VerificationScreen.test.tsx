@@ -7,7 +7,6 @@ import {
   renderScreen,
   server,
 } from '../../../dev/testing';
-import { getPostedBodies } from '../../../dev/testing/reports';
 import { VerificationScreen } from './VerificationScreen';
 
 function renderWithCamera(camera = 'granted', overrides = {}) {
