@@ -31,16 +31,16 @@ def get_cell_centre(cell_id: int) -> Position:
     return Position(_get_row_latitude(row), (column + 0.5) / _count_columns(row) * 360 - 180)
 
 
-def list_cells_within(origin: Position, radius_meters: float) -> list[int]:
+def find_cells_within(origin: Position, radius_meters: float) -> set[int]:
     """Return the ids of the cells whose centre is within a haversine distance of `origin`."""
     radius = radius_meters / EARTH_RADIUS_METERS
     first_row = _get_row(max(origin.lat - degrees(radius), -90))
     last_row = _get_row(min(origin.lat + degrees(radius), 90))
-    return [
+    return {
         row * _ROW_STRIDE + column
         for row in range(first_row, last_row + 1)
         for column in _list_columns_within(row, origin, radius)
-    ]
+    }
 
 
 def _list_columns_within(row: int, origin: Position, radius: float) -> list[int]:

@@ -22,7 +22,7 @@ from nearish.core.errors import ApiError, ErrorCode
 from nearish.core.pagination import split_page
 from nearish.discovery.authentication import Viewer
 from nearish.discovery.filters import MemberFilters
-from nearish.discovery.grid import list_cells_within
+from nearish.discovery.grid import find_cells_within
 from nearish.discovery.models import Presence, get_presence_cutoff
 from nearish.discovery.visibility import DISCOVERABLE, select_discoverable_presences
 
@@ -68,7 +68,7 @@ def list_nearby_members(query: ListQuery) -> tuple[Page, int]:
     viewer = query.viewer
     if viewer.position is None:
         raise ApiError(ErrorCode.PRESENCE_REQUIRED)
-    cell_ids = list_cells_within(viewer.position, NEARBY_RADIUS_METERS)
+    cell_ids = find_cells_within(viewer.position, NEARBY_RADIUS_METERS)
     condition = _build_condition(query, cell_id__any=cell_ids)
     if query.after_id is None:
         rows = list(_PRESENCE_ROWS.filter(condition)[:CROWD_SIZE])
@@ -101,7 +101,7 @@ def _list_crowd(query: ListQuery, condition: Q) -> tuple[Page, int]:
     ids_with_count = _PRESENCE_IDS_WITH_COUNT.filter(condition, _exclude_ids(query.viewer))
     head = ids_with_count.order_by(LessThanOrEqual(F("pk"), query.start_id), "pk")[: PAGE_SIZE + 1]
     counts_by_id = dict(head)
-    page = _build_page(query, _USER_ROWS.filter(id__any=list(counts_by_id)))
+    page = _build_page(query, _USER_ROWS.filter(id__any=set(counts_by_id)))
     return page, max(counts_by_id.values(), default=0)
 
 
@@ -111,7 +111,7 @@ def _build_condition(query: ListQuery, **area: object) -> Q:
 
 
 def _exclude_ids(viewer: Viewer) -> Q:
-    return ~Q(pk__any=list(viewer.excluded_ids))
+    return ~Q(pk__any=viewer.excluded_ids)
 
 
 def _build_page(query: ListQuery, rows: Iterable[MemberRow]) -> Page:

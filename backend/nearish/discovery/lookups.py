@@ -9,9 +9,9 @@ from django.db.models.sql.compiler import SQLCompiler
 @OneToOneField.register_lookup
 @UUIDField.register_lookup
 class AnyLookup(Lookup[Any]):
-    """`field__any=values`: like `__in`, with the list bound as one array parameter.
+    """`field__any=values`: like `__in`, with a set of ints or UUIDs bound as one array parameter.
 
-    `__in` prepares each value in Python, and yields another statement for each list length.
+    `__in` prepares each value in Python, and yields another statement for each number of values.
     """
 
     lookup_name = "any"
@@ -21,4 +21,5 @@ class AnyLookup(Lookup[Any]):
         self, compiler: SQLCompiler, connection: BaseDatabaseWrapper
     ) -> tuple[str, list[Any]]:
         column, column_params = self.process_lhs(compiler, connection)
-        return f"{column} = ANY(%s)", [*column_params, self.rhs]
+        array_text = "{" + ",".join(map(str, self.rhs)) + "}"
+        return f"{column} = ANY(%s)", [*column_params, array_text]

@@ -4,7 +4,7 @@ from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
 from nearish.cities.geometry import EARTH_RADIUS_METERS, Position
-from nearish.discovery.grid import get_cell_centre, get_cell_id, list_cells_within
+from nearish.discovery.grid import find_cells_within, get_cell_centre, get_cell_id
 from nearish.discovery.tests.geometry import measure_haversine, offset_position
 
 # Uniform values alone would almost never land within 350 m of a pole or of the antimeridian.
@@ -18,7 +18,7 @@ many_examples = settings(max_examples=1000)
 
 
 def is_in_range(viewer, member):
-    return get_cell_id(member) in list_cells_within(viewer, 300)
+    return get_cell_id(member) in find_cells_within(viewer, 300)
 
 
 @many_examples
