@@ -141,6 +141,27 @@ test('catches up on messages that arrived while offline', async ({
   }
 });
 
+test('shows the newest message after missing more than a page', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  const bruno = await createMember('Bruno');
+  await createHistory(ana, bruno, 25);
+  const phone = await openPhone(ana);
+  await openChat(phone, 'Bruno');
+  await expect(getBubble(phone, 'Message 25')).toBeInViewport();
+
+  await phone.updateDevice({ isOnline: false });
+  for (let number = 1; number <= 65; number++) {
+    await sendMessage(bruno, ana, `Missed ${number}`);
+  }
+  await phone.updateDevice({ isOnline: true });
+
+  await expect(getBubble(phone, 'Missed 64')).toBeInViewport();
+  await expect(getBubble(phone, 'Missed 65')).toBeInViewport();
+});
+
 test('pages history upward without moving the visible messages', async ({
   createMember,
   openPhone,

@@ -53,6 +53,7 @@ export function MessageList({
       ref={ref}
       testID="message-list"
       data={thread.rows}
+      dataKey={thread.historyVersion}
       extraData={`${canWrite} ${peerName}`}
       keyExtractor={row => row.key}
       getItemType={row => row.type}

@@ -25,6 +25,7 @@ export interface ThreadView {
   conversation: Conversation | undefined;
   mode: ThreadMode;
   rows: ThreadRow[];
+  historyVersion: number;
   isLoading: boolean;
   hasOlder: boolean;
   isLoadingOlder: boolean;
@@ -43,9 +44,14 @@ export function useThread(userId: string, preview?: Participant): ThreadView {
   useEffect(() => thread.open(), [thread]);
   useFocusEffect(useCallback(() => reads.focus(thread), [reads, thread]));
 
-  const { messages, hasSettled, isLoadingOlder, isRemoved, error } = useStore(
-    thread.store,
-  );
+  const {
+    messages,
+    historyVersion,
+    hasSettled,
+    isLoadingOlder,
+    isRemoved,
+    error,
+  } = useStore(thread.store);
   const conversation = useStore(
     conversations.store,
     state => state.conversations[userId],
@@ -87,6 +93,7 @@ export function useThread(userId: string, preview?: Participant): ThreadView {
     conversation,
     mode,
     rows,
+    historyVersion,
     isLoading:
       (!hasSettled && !hasContent) || (!participant && profileQuery.isLoading),
     hasOlder: hasOlderMessages(messages),

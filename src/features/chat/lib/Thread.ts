@@ -15,6 +15,8 @@ import {
 export interface ThreadState {
   /** Oldest first. */
   messages: Message[];
+  /** Increases when a catch-up replaces `messages` with the newest page. */
+  historyVersion: number;
   /** True once the first `sync` has succeeded or failed. */
   hasSettled: boolean;
   isLoadingOlder: boolean;
@@ -39,6 +41,7 @@ export class Thread {
   ) {
     this.store = createStore<ThreadState>(() => ({
       messages: storedMessages,
+      historyVersion: 0,
       hasSettled: false,
       isLoadingOlder: false,
       isRemoved: false,
@@ -136,6 +139,7 @@ export class Thread {
       const oldestSequence = results[results.length - 1].sequence;
       this.olderCursor = undefined;
       this.store.setState(state => ({
+        historyVersion: state.historyVersion + 1,
         messages: state.messages.filter(
           ({ sequence }) => sequence >= oldestSequence,
         ),
