@@ -184,6 +184,27 @@ test('the sheet scrolls through every page of a crowd', async ({
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });
 
+test('the sheet reopens at the top of its list', async ({
+  createMember,
+  openPhone,
+}) => {
+  const ana = await createMember('Ana');
+  for (let index = 0; index < 25; index++) {
+    await createMember(`Guest ${index}`);
+  }
+  const { page } = await openPhone(ana);
+  const firstRow = page.getByRole('button', { name: /^Message Guest/ }).first();
+  await page.getByRole('button', { name: /more people, see all/ }).click();
+  await firstRow.hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(firstRow).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'See less' }).click();
+  await page.getByRole('button', { name: 'See all', exact: true }).click();
+
+  await expect(firstRow).toBeInViewport();
+});
+
 test('the sheet opens with a drag and closes with the back button', async ({
   createMember,
   openPhone,

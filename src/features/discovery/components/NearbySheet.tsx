@@ -1,9 +1,10 @@
 import BottomSheet, {
   BottomSheetFlatList,
   useBottomSheet,
+  type BottomSheetFlatListMethods,
 } from '@gorhom/bottom-sheet';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   clamp,
@@ -89,6 +90,14 @@ function SheetContent({
   const isOutdated = list.outdatedMs !== null;
   const hasStrip = !concealment && windowHeight >= MIN_STRIP_WINDOW_HEIGHT;
 
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+  useEffect(() => {
+    // Lowering the sheet drops the later pages, so the old offset has no meaning.
+    if (stop !== SheetStop.Full) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [stop]);
+
   const { animatedIndex } = useBottomSheet();
   const listOpacity = useDerivedValue(() =>
     clamp(animatedIndex.get() / CROSSFADE_END_INDEX, 0, 1),
@@ -138,6 +147,7 @@ function SheetContent({
         ]}
       >
         <BottomSheetFlatList
+          ref={listRef}
           data={entries}
           extraData={isOutdated}
           keyExtractor={(entry: NearbyEntry) => entry.userId}
