@@ -34,7 +34,7 @@ class ChatClient:
         self._socket.on("message:new", self._receive_message)
         self._socket.on("sync:required", lambda payload: self._needs_catch_up.set())
 
-    async def keep_connected(self) -> None:
+    async def maintain_connection(self) -> None:
         try:
             while True:
                 if not self._socket.connected:
@@ -43,7 +43,7 @@ class ChatClient:
         finally:
             await self._socket.disconnect()
 
-    async def keep_caught_up(self) -> None:
+    async def process_catch_ups(self) -> None:
         while await self._needs_catch_up.wait():
             self._needs_catch_up.clear()
             self.catch_up_count += 1

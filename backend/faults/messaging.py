@@ -31,7 +31,7 @@ async def _exchange_messages(cluster: Cluster, members: list[Member]) -> list[Ch
         background_tasks = [
             tasks.create_task(coroutine)
             for client in clients
-            for coroutine in (client.keep_connected(), client.keep_caught_up())
+            for coroutine in (client.maintain_connection(), client.process_catch_ups())
         ]
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
             await asyncio.gather(
@@ -73,11 +73,11 @@ async def _wait_for_catch_up(clients: list[ChatClient]) -> None:
 
 
 async def _verify_histories(clients: list[ChatClient]) -> list[Check]:
-    lost_count = duplicate_count = unordered_count = behind_count = 0
+    lost_count = duplicate_count = unordered_count = incomplete_count = 0
     for index, client in enumerate(clients):
         history = [(row["sequence"], row["body"]) for row in await client.fetch_history(0)]
         lost_count += len(set(client.acknowledged) - set(history))
-        behind_count += client.bodies_by_sequence != dict(history)
+        incomplete_count += client.bodies_by_sequence != dict(history)
         unordered_count += client.acknowledged != sorted(client.acknowledged)
         if index % 2 == 0:
             duplicate_count += len(history) - len({body for _, body in history})
@@ -94,7 +94,7 @@ async def _verify_histories(clients: list[ChatClient]) -> list[Check]:
         Check(f"{lost_count} lost", lost_count == 0),
         Check(f"{duplicate_count} duplicated", duplicate_count == 0),
         Check(f"{unordered_count} clients with messages out of order", unordered_count == 0),
-        Check(f"{behind_count} clients did not catch up", behind_count == 0),
+        Check(f"{incomplete_count} clients did not catch up", incomplete_count == 0),
     ]
 
 

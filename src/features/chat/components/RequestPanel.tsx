@@ -25,13 +25,13 @@ export function RequestPanel({
           label: 'Ignore',
           variant: 'secondary',
           isLoading: actions.isIgnoring,
-          onPress: actions.ignore,
+          onPress: actions.ignoreRequest,
         },
         {
           label: 'Report',
           variant: 'destructive',
           icon: Flag,
-          onPress: actions.report,
+          onPress: actions.reportMember,
         },
       ]}
     >

@@ -34,13 +34,13 @@ export function UnavailablePanel({ userId, actions }: UnavailablePanelProps) {
           label: 'Block',
           variant: 'destructive',
           icon: Ban,
-          onPress: actions.block,
+          onPress: actions.blockMember,
         },
         {
           label: 'Report',
           variant: 'destructive',
           icon: Flag,
-          onPress: actions.report,
+          onPress: actions.reportMember,
         },
       ]}
     >

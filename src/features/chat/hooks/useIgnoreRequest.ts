@@ -18,7 +18,7 @@ export function useIgnoreRequest(): UseMutationResult<
   const navigation = useMainNavigation();
   const toasts = useToasts();
   return useMutation({
-    mutationFn: conversation => chat.ignore(conversation),
+    mutationFn: conversation => chat.ignoreRequest(conversation),
     onSuccess(_, { participant }) {
       const name = isolateDirection(participant.displayName);
       toasts.showSuccess(`Request ignored. ${name} won’t be told.`);

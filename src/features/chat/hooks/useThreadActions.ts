@@ -15,10 +15,10 @@ export const UNKNOWN_MEMBER_NAME = 'Nearish member';
 
 export interface ThreadActions {
   isIgnoring: boolean;
-  ignore(): void;
+  ignoreRequest(): void;
   viewProfile(): void;
-  report(): void;
-  block(): void;
+  reportMember(): void;
+  blockMember(): void;
   openMenu(): void;
 }
 
@@ -30,12 +30,12 @@ export function useThreadActions(
   const navigation = useMainNavigation();
   const dialogs = useDialogs();
   const confirmBlock = useConfirmBlock();
-  const ignoreRequest = useIgnoreRequest();
+  const ignoreMutation = useIgnoreRequest();
   const displayName = participant?.displayName ?? UNKNOWN_MEMBER_NAME;
 
-  function ignore(): void {
+  function ignoreRequest(): void {
     if (conversation) {
-      ignoreRequest.mutate(conversation);
+      ignoreMutation.mutate(conversation);
     }
   }
 
@@ -43,12 +43,12 @@ export function useThreadActions(
     navigation.navigate('MemberProfile', { userId, preview: participant });
   }
 
-  function report(): void {
+  function reportMember(): void {
     const subject = { userId, displayName, thumbUrl: participant?.thumbUrl };
     navigation.navigate('Report', { subject });
   }
 
-  function block(): void {
+  function blockMember(): void {
     runDetached(
       'Blocking from a chat',
       confirmBlock({ userId, displayName }).then(
@@ -60,11 +60,20 @@ export function useThreadActions(
 
   function openMenu(): void {
     const options: DialogOption<() => void>[] = [
-      { value: block, label: 'Block', icon: Ban, variant: 'destructive' },
-      { value: report, label: 'Report', icon: Flag, variant: 'destructive' },
+      { value: blockMember, label: 'Block', icon: Ban, variant: 'destructive' },
+      {
+        value: reportMember,
+        label: 'Report',
+        icon: Flag,
+        variant: 'destructive',
+      },
     ];
     if (mode === 'receivedRequest') {
-      options.unshift({ value: ignore, label: 'Ignore request', icon: EyeOff });
+      options.unshift({
+        value: ignoreRequest,
+        label: 'Ignore request',
+        icon: EyeOff,
+      });
     }
     if (mode !== 'unavailable') {
       options.unshift({
@@ -79,6 +88,13 @@ export function useThreadActions(
     );
   }
 
-  const isIgnoring = ignoreRequest.isPending;
-  return { isIgnoring, ignore, viewProfile, report, block, openMenu };
+  const isIgnoring = ignoreMutation.isPending;
+  return {
+    isIgnoring,
+    ignoreRequest,
+    viewProfile,
+    reportMember,
+    blockMember,
+    openMenu,
+  };
 }

@@ -86,7 +86,7 @@ export class Chat {
     this.outbox.remove(clientId);
   }
 
-  async ignore(conversation: Conversation): Promise<void> {
+  async ignoreRequest(conversation: Conversation): Promise<void> {
     await ignoreRequest(this.account.http, conversation.id);
     this.conversations.update({ ...conversation, state: 'ignored' });
   }

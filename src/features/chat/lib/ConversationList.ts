@@ -13,7 +13,7 @@ import type { Page } from '../../../api/types';
 import { runDetached } from '../../../lib/logError';
 import type { Account } from '../../../session/Account';
 import type { StoredValueDefinition } from '../../../storage/StoredValue';
-import { coalesce } from './coalesce';
+import { coalesceCalls } from './coalesceCalls';
 import {
   adjustSummary,
   listSection,
@@ -108,7 +108,7 @@ export class ConversationList {
   }
 
   /** Reloads every loaded page, and drops what the server no longer lists. */
-  readonly refresh = coalesce(() =>
+  readonly refresh = coalesceCalls(() =>
     this.recordError(async () => {
       const { revision } = this;
       const [chats, requests] = await Promise.all(
@@ -154,7 +154,7 @@ export class ConversationList {
     }).finally(() => this.setState({ isLoadingMore: false }));
   }
 
-  private readonly refreshSummary = coalesce(async () => {
+  private readonly refreshSummary = coalesceCalls(async () => {
     const summary = await fetchConversationSummary(this.account.http);
     if (this.store.getState().summary) {
       this.setState({ summary });

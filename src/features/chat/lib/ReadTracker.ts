@@ -8,7 +8,7 @@ import type {
   StoredValue,
   StoredValueDefinition,
 } from '../../../storage/StoredValue';
-import { coalesce } from './coalesce';
+import { coalesceCalls } from './coalesceCalls';
 import type { ConversationList } from './ConversationList';
 import { findGap, hasRecentHistory } from './messageHistory';
 import type { Thread } from './Thread';
@@ -34,25 +34,27 @@ export class ReadTracker {
     private readonly conversations: ConversationList,
   ) {
     this.pendingReads = account.storage.open(storedPendingReads);
-    conversations.store.subscribe(() => this.evaluate());
-    account.onClose(account.gateways.appState.onChange(() => this.evaluate()));
+    conversations.store.subscribe(() => this.updateReadState());
+    account.onClose(
+      account.gateways.appState.onChange(() => this.updateReadState()),
+    );
   }
 
   /** Call when the thread's screen gains focus; call the result when it loses it. */
   focus(thread: Thread): () => void {
-    const unsubscribe = thread.store.subscribe(() => this.evaluate());
+    const unsubscribe = thread.store.subscribe(() => this.updateReadState());
     this.focusedThread = thread;
-    this.evaluate();
+    this.updateReadState();
     return () => {
       unsubscribe();
       if (this.focusedThread === thread) {
         this.focusedThread = null;
-        this.evaluate();
+        this.updateReadState();
       }
     };
   }
 
-  readonly flush = coalesce(async () => {
+  readonly flush = coalesceCalls(async () => {
     const reads = Object.entries(this.pendingReads.get());
     for (const [conversationId, messageId] of reads) {
       if (this.socket.isConnected()) {
@@ -61,7 +63,7 @@ export class ReadTracker {
     }
   });
 
-  private evaluate(): void {
+  private updateReadState(): void {
     const isForeground = this.account.gateways.appState.isForeground();
     const thread = isForeground ? this.focusedThread : null;
     this.store.setState({ visibleUserId: thread?.userId ?? null });

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { fetchMessages, type Message } from '../../../api/conversations';
 import type { HttpClient } from '../../../api/httpClient';
 import { runDetached } from '../../../lib/logError';
-import { coalesce } from './coalesce';
+import { coalesceCalls } from './coalesceCalls';
 import type { ConversationList } from './ConversationList';
 import {
   findGap,
@@ -85,7 +85,7 @@ export class Thread {
     }
   }
 
-  readonly sync = coalesce(() =>
+  readonly sync = coalesceCalls(() =>
     this.recordError(async () => {
       await Promise.all([
         this.conversations.refreshOne(this.userId),
@@ -115,7 +115,7 @@ export class Thread {
     );
   }
 
-  private readonly fetchMissingMessages = coalesce(async () => {
+  private readonly fetchMissingMessages = coalesceCalls(async () => {
     await this.fillGap();
     if (this.isOpen() && !hasRecentHistory(this.getMessages())) {
       await this.fetchOlderPage();

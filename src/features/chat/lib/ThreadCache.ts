@@ -28,7 +28,7 @@ export class ThreadCache {
       const lastMessage = conversations.get(userId)?.lastMessage;
       if (lastMessage) {
         // The app can be killed between storing the list and storing a thread.
-        this.create(userId, mergeMessages(messages, [lastMessage]));
+        this.createThread(userId, mergeMessages(messages, [lastMessage]));
       }
     }
     conversations.store.subscribe((state, previousState) =>
@@ -40,7 +40,7 @@ export class ThreadCache {
     const lastMessage = this.conversations.get(userId)?.lastMessage;
     return (
       this.threads.get(userId) ??
-      this.create(userId, lastMessage ? [lastMessage] : [])
+      this.createThread(userId, lastMessage ? [lastMessage] : [])
     );
   }
 
@@ -48,12 +48,12 @@ export class ThreadCache {
     return [...this.threads.values()].filter(thread => thread.isOpen());
   }
 
-  private create(userId: string, messages: Message[]): Thread {
+  private createThread(userId: string, messages: Message[]): Thread {
     const { http } = this.account;
     const thread = new Thread(userId, messages, http, this.conversations);
     thread.store.subscribe((state, previousState) => {
       if (state.messages !== previousState.messages) {
-        this.persist();
+        this.storeRecentThreads();
       }
     });
     this.threads.set(userId, thread);
@@ -78,7 +78,7 @@ export class ThreadCache {
     }
   }
 
-  private persist(): void {
+  private storeRecentThreads(): void {
     const entries = [...this.threads.values()]
       .filter(thread => thread.getMessages().length > 0)
       .sort((left, right) => getLastSentAt(right) - getLastSentAt(left))

@@ -2,7 +2,7 @@
  * Runs `task` once at a time. Calls made during a run share one further run,
  * so each caller gets a result that started after its call.
  */
-export function coalesce(task: () => Promise<void>): () => Promise<void> {
+export function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
   let currentRun: Promise<void> | null = null;
   let nextRun: Promise<void> | null = null;
 
