@@ -9,13 +9,19 @@ export default function InstantModal({
   isVisible,
   onModalShow,
   onModalHide,
+  onDismiss,
   onBackButtonPress,
   ...modalProps
 }) {
   const wasVisible = useRef(false);
-  const notifyChange = useEffectEvent(() =>
-    isVisible ? onModalShow?.() : onModalHide?.(),
-  );
+  const notifyChange = useEffectEvent(() => {
+    if (isVisible) {
+      onModalShow?.();
+    } else {
+      onModalHide?.();
+      onDismiss?.();
+    }
+  });
 
   useEffect(() => {
     if (isVisible !== wasVisible.current) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +33,10 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  // iOS dismisses the native modal after `onModalHide`, and with it anything
+  // presented meanwhile. `onDismiss` follows that, and exists only there.
+  const closeListener =
+    Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed };
   return (
     <Modal
       isVisible={isVisible}
@@ -46,7 +50,7 @@ export function Sheet({
       statusBarTranslucent
       onBackButtonPress={onDismiss}
       onBackdropPress={onDismiss}
-      onModalHide={onClosed}
+      {...closeListener}
       style={[
         styles.modal,
         { marginBottom: Math.max(insets.bottom, spacing.md) },
