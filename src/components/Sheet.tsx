@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import {
   createThemedStyles,
@@ -31,7 +34,8 @@ export function Sheet({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  // Before Android 15, the window's height excludes the system bars.
+  const { height } = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   // iOS dismisses the native modal after `onModalHide`, and with it anything
   // presented meanwhile. `onDismiss` follows that, and exists only there.
@@ -47,6 +51,7 @@ export function Sheet({
       backdropColor={colors.scrim}
       backdropOpacity={0.6}
       backdropTransitionOutTiming={1}
+      deviceHeight={height}
       statusBarTranslucent
       onBackButtonPress={onDismiss}
       onBackdropPress={onDismiss}
