@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import type {
   BackgroundNotice,
+  LocationFailure,
   LocationFix,
   PermissionStatus,
 } from '../../../gateways';
@@ -32,6 +33,7 @@ export class PositionTracker {
   private requestedNotice: BackgroundNotice | null = null;
   private shownNotice: BackgroundNotice | null = null;
   private stopWatching: (() => void) | null = null;
+  private lastFailure: LocationFailure | null = null;
   private isClosed = false;
 
   constructor(private readonly account: Account) {
@@ -69,8 +71,7 @@ export class PositionTracker {
     if (canTrack && (appState.isForeground() || this.shownNotice)) {
       this.stopWatching ??= location.watchPosition({
         onFix: fix => this.handleFix(fix),
-        // The last fix stays, and every screen and text shows its age.
-        onFailure: failure => logError('Watching the position', failure),
+        onFailure: failure => this.handleFailure(failure),
       });
     } else {
       this.stopWatching?.();
@@ -103,7 +104,16 @@ export class PositionTracker {
     );
   }
 
+  /** The last fix stays, and every screen and text shows its age. */
+  private handleFailure(failure: LocationFailure): void {
+    if (failure !== this.lastFailure) {
+      this.lastFailure = failure;
+      logError('Watching the position', failure);
+    }
+  }
+
   private handleFix(fix: LocationFix): void {
+    this.lastFailure = null;
     const knownAt = this.getFix()?.recordedAt ?? 0;
     // A known fix dated in the future means that the clock was set back.
     if (fix.recordedAt < knownAt && knownAt <= Date.now()) {
