@@ -16,6 +16,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-modal', () => require('./InstantModal'));
+// Tests provoke these errors. Warnings from React and libraries still print.
+jest.mock('../../src/lib/logError', () => ({
+  logError: () => {},
+  runDetached: (_context, task) => void task.catch(() => {}),
+}));
 
 setUpTests();
 

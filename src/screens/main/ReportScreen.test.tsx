@@ -76,7 +76,6 @@ beforeEach(() => {
     .onPost('/uploads')
     .reply(() => [201, { id: `upload-${++uploadCount}` }]);
   server.onPost('/reports').reply(201, buildReport());
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
 describe('submission', () => {

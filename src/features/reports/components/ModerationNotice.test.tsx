@@ -33,6 +33,12 @@ const CLOSED_REPORT = buildReport({
   closedAt: '2026-05-05T12:00:00Z',
 });
 
+async function waitForQueries({ queryClient }) {
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  // TanStack Query notifies its observers in a later task.
+  await act(() => new Promise(resolve => setTimeout(resolve)));
+}
+
 async function renderNotice({ warnings = [], reports = [] } = {}) {
   serveList('/warnings', warnings);
   serveList('/reports', reports);
@@ -49,11 +55,7 @@ async function renderNotice({ warnings = [], reports = [] } = {}) {
       </NavigationContainer>
     </Providers>,
   );
-  await waitFor(() =>
-    expect(signedIn.account.queryClient.isFetching()).toBe(0),
-  );
-  // TanStack Query notifies its observers in a later task.
-  await act(() => new Promise(resolve => setTimeout(resolve)));
+  await waitForQueries(signedIn.account);
   return signedIn;
 }
 
@@ -101,7 +103,6 @@ test('acknowledges one warning at a time', async () => {
 });
 
 test('repeats an acknowledgement that did not reach the server', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   server.onPost(ACKNOWLEDGE_PATH).networkError();
   await renderNotice({ warnings: [buildWarning()] });
   fireEvent.press(screen.getByText('I understand'));
@@ -115,13 +116,14 @@ test('repeats an acknowledgement that did not reach the server', async () => {
 });
 
 test('announces a closed case once', async () => {
-  await renderNotice({ reports: [buildReport()] });
+  const { account } = await renderNotice({ reports: [buildReport()] });
   serveList('/reports', [CLOSED_REPORT]);
   await emitEvent();
   await screen.findByText('Case 7KQ2-XW4M is closed');
 
   fireEvent.press(screen.getByText('Got it'));
   await emitEvent();
+  await waitForQueries(account);
 
   expect(screen.queryByText('Case 7KQ2-XW4M is closed')).toBeNull();
 });
