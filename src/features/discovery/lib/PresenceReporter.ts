@@ -4,18 +4,20 @@ import { ApiError } from '../../../api/ApiError';
 import type { City } from '../../../api/cities';
 import { updatePresence } from '../../../api/discovery';
 import type { Coordinates, LocationFix } from '../../../gateways';
-import { getDistanceMeters } from '../../../lib/distance';
-import { MINUTE_MS, SECOND_MS } from '../../../lib/time';
+import { SECOND_MS } from '../../../lib/time';
 import type { Account } from '../../../session/Account';
-import { findContainingGeofence } from '../../geofences/lib/geofence';
 import {
-  areGeofencesMissing,
   createGeofenceStore,
   type GeofenceStore,
 } from '../../geofences/lib/GeofenceStore';
+import {
+  buildReport,
+  hasMoved,
+  isReportDue,
+  REPORT_DISTANCE_METERS,
+  type PresenceReport,
+} from './presenceReport';
 
-const REPORT_DISTANCE_METERS = 50;
-const REPORT_INTERVAL_MS = MINUTE_MS;
 /** At most 6 requests a minute, against the server's limit of 10. */
 const MIN_REQUEST_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_FIX_AGE_MS = 30 * SECOND_MS;
@@ -25,14 +27,6 @@ const FIX_TIMEOUT_MS = 20 * SECOND_MS;
 const MIN_POSITION_CHANGE_METERS = 10;
 
 export type FixStatus = 'searching' | 'usable' | 'imprecise' | 'unavailable';
-
-interface PresenceReport {
-  position: Coordinates;
-  insideGeofence: boolean;
-  /** With false, the server applies `usesGeofences`, which may be newer than ours. */
-  hasGeofences: boolean;
-  sentAt: number;
-}
 
 export interface PresenceState {
   fixStatus: FixStatus;
@@ -188,24 +182,16 @@ export class PresenceReporter {
   }
 
   /** Null without a usable fix, or before the geofences have loaded. */
-  private buildReport(): PresenceReport | null {
+  private buildDueReport(): PresenceReport | null {
     const fix = this.getUsableFix();
     const geofenceState = this.geofenceStore.store.getState();
     if (!fix || geofenceState.status !== 'loaded') {
       return null;
     }
-    // Geofences on another device could be anywhere, so every position counts.
-    const insideGeofence =
-      areGeofencesMissing(geofenceState, this.account.me.get().usesGeofences) ||
-      findContainingGeofence(geofenceState.geofences, fix) !== undefined;
-    const position = { lat: fix.lat, lon: fix.lon };
-    const hasGeofences = geofenceState.geofences.length > 0;
-    return { position, insideGeofence, hasGeofences, sentAt: Date.now() };
-  }
-
-  private buildDueReport(): PresenceReport | null {
-    const report = this.buildReport();
-    return report && isDue(report, this.store.getState()) ? report : null;
+    const { usesGeofences } = this.account.me.get();
+    const report = buildReport(fix, geofenceState, usesGeofences);
+    const { report: previous, isConcealed } = this.store.getState();
+    return isReportDue(report, previous, isConcealed) ? report : null;
   }
 
   private reportIfDue(): void {
@@ -221,7 +207,7 @@ export class PresenceReporter {
 
   /** A failure is stored in `error`, whether or not the caller awaits it. */
   private startRequest(report: PresenceReport): Promise<void> {
-    this.throttle(MIN_REQUEST_INTERVAL_MS);
+    this.startThrottle(MIN_REQUEST_INTERVAL_MS);
     const request = this.sendReport(report);
     this.pendingRequest = request
       .catch(error => this.handleFailure(error))
@@ -259,11 +245,11 @@ export class PresenceReporter {
     this.store.setState({ error });
     if (error instanceof ApiError && error.retryAfterSeconds) {
       const retryAfterMs = error.retryAfterSeconds * SECOND_MS;
-      this.throttle(Math.max(retryAfterMs, MIN_REQUEST_INTERVAL_MS));
+      this.startThrottle(Math.max(retryAfterMs, MIN_REQUEST_INTERVAL_MS));
     }
   }
 
-  private throttle(durationMs: number): void {
+  private startThrottle(durationMs: number): void {
     this.clearThrottle();
     this.throttleTimer = setTimeout(() => {
       this.throttleTimer = null;
@@ -275,27 +261,6 @@ export class PresenceReporter {
     clearTimeout(this.throttleTimer ?? undefined);
     this.throttleTimer = null;
   }
-}
-
-function isDue(
-  report: PresenceReport,
-  { report: previous, isConcealed }: PresenceState,
-): boolean {
-  return (
-    !previous ||
-    previous.insideGeofence !== report.insideGeofence ||
-    isConcealed !== report.insideGeofence ||
-    Math.abs(report.sentAt - previous.sentAt) >= REPORT_INTERVAL_MS ||
-    hasMoved(previous.position, report.position, REPORT_DISTANCE_METERS)
-  );
-}
-
-function hasMoved(
-  from: Coordinates | null,
-  to: Coordinates,
-  thresholdMeters: number,
-): boolean {
-  return from === null || getDistanceMeters(from, to) > thresholdMeters;
 }
 
 export function createPresenceReporter(account: Account): PresenceReporter {
