@@ -1,13 +1,16 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
-import { fetchBlocks } from '../../../api/blocks';
+import { fetchBlocks, type BlockedUser } from '../../../api/blocks';
 import { cursorPagination, flattenPages } from '../../../api/pagination';
 import { useAccount } from '../../../context/AccountContext';
 
 export const BLOCKS_KEY = ['blocks'];
 
 /** `data` holds the loaded pages' members, most recently blocked first. */
-export function useBlockedMembers() {
+export function useBlockedMembers(): UseInfiniteQueryResult<BlockedUser[]> {
   const { http } = useAccount();
   return useInfiniteQuery({
     ...cursorPagination,

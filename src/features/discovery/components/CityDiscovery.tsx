@@ -13,7 +13,7 @@ import { useBackAction } from '../hooks/useBackAction';
 import { useCityMembers } from '../hooks/useCityMembers';
 import { useCitySelection } from '../hooks/useCitySelection';
 import { useDiscoveryFilters } from '../hooks/useDiscoveryFilters';
-import type { MemberList } from '../hooks/useMemberList';
+import { getListViewProps, type MemberList } from '../hooks/useMemberList';
 import { formatCityTitle, getCityLabel } from '../lib/labels';
 import {
   CELL_PADDING,
@@ -48,7 +48,6 @@ export function CityDiscovery({ city }: CityDiscoveryProps) {
         data={list.entries}
         extraData={isOutdated}
         numColumns={2}
-        keyExtractor={entry => entry.userId}
         renderItem={({ item }) => (
           <CityMemberCard
             entry={item}
@@ -76,10 +75,7 @@ export function CityDiscovery({ city }: CityDiscoveryProps) {
             <CityGridSkeleton cellCount={2} />
           </NextPageFooter>
         }
-        onViewableItemsChanged={list.onViewableItemsChanged}
-        onEndReached={list.loadNextPage}
-        refreshing={list.isRefreshing}
-        onRefresh={list.refresh}
+        {...getListViewProps(list)}
         contentContainerStyle={[
           styles.grid,
           { paddingBottom: tabBarHeight + spacing.sm },

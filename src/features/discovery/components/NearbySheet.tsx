@@ -21,7 +21,7 @@ import {
   spacing,
 } from '../../../theme';
 import type { Concealment } from '../hooks/useConcealment';
-import type { MemberList } from '../hooks/useMemberList';
+import { getListViewProps, type MemberList } from '../hooks/useMemberList';
 import { SheetStop, type SheetHeights } from '../lib/sheetStops';
 import { ConcealmentNotice } from './ConcealmentNotice';
 import { NextPageFooter } from './ListStatus';
@@ -150,7 +150,6 @@ function SheetContent({
           ref={listRef}
           data={entries}
           extraData={isOutdated}
-          keyExtractor={(entry: NearbyEntry) => entry.userId}
           renderItem={({ item }: { item: NearbyEntry }) => (
             <NearbyRow entry={item} isOutdated={isOutdated} />
           )}
@@ -159,10 +158,7 @@ function SheetContent({
               <SkeletonRows rowCount={1} />
             </NextPageFooter>
           }
-          onViewableItemsChanged={list.onViewableItemsChanged}
-          onEndReached={list.loadNextPage}
-          refreshing={list.isRefreshing}
-          onRefresh={list.refresh}
+          {...getListViewProps(list)}
           contentContainerStyle={[
             styles.listContent,
             { paddingBottom: tabBarHeight + spacing.sm },

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
-import type { ViewToken } from 'react-native';
+import type { FlatListProps, ViewToken } from 'react-native';
 
 import type { MemberListParams, NearbyEntry } from '../../../api/discovery';
 import { cursorPagination, flattenPages } from '../../../api/pagination';
@@ -46,6 +46,17 @@ export interface MemberList {
   onViewableItemsChanged(change: ViewabilityChange): void;
   /** Restarts from the first page, with `isRefreshing` set. */
   refresh(): void;
+}
+
+/** Connects a FlatList's keys, paging and pull to refresh to `list`. */
+export function getListViewProps(list: MemberList) {
+  return {
+    keyExtractor: (entry: NearbyEntry) => entry.userId,
+    onViewableItemsChanged: list.onViewableItemsChanged,
+    onEndReached: list.loadNextPage,
+    refreshing: list.isRefreshing,
+    onRefresh: list.refresh,
+  } satisfies Partial<FlatListProps<NearbyEntry>>;
 }
 
 /** A filtered, paged list that refreshes while its screen is in front. */
