@@ -4,6 +4,11 @@ import type { ComponentType } from 'react';
 import type { City } from '../../src/api/cities';
 import type { MemberProfile, NearbyEntry } from '../../src/api/discovery';
 import { useDiscoveryServices } from '../../src/features/discovery/hooks/useDiscoveryServices';
+import {
+  NO_FILTERS,
+  storedFilters,
+} from '../../src/features/discovery/lib/filters';
+import type { Account } from '../../src/session/Account';
 import './fakeSocket';
 import { server } from './testRuntime';
 
@@ -110,4 +115,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 
 export function queryPins() {
   return screen.queryAllByLabelText(/, on the map$/);
+}
+
+export async function enableVerifiedFilter(account: Account): Promise<void> {
+  const filters = { ...NO_FILTERS, isVerifiedOnly: true };
+  await act(() => account.storage.open(storedFilters).set(filters));
+  await advanceSeconds(1);
 }

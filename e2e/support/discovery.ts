@@ -1,5 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+/** Two 15 s refresh intervals. */
+export const REFRESH_TIMEOUT = { timeout: 30_000 };
+
 export function getPin(page: Page, name: string): Locator {
   return page.getByRole('button', {
     name: new RegExp(`^${name}, .*on the map$`),

@@ -46,13 +46,20 @@ async function addGeofence(name: string) {
   await advanceSeconds(1);
 }
 
-test('adds the current position, and offers no second geofence there', async () => {
+test('adds the current position', async () => {
   await renderGeofences();
 
   await addGeofence(' Home ');
 
   expect(screen.getByText('Home')).toBeOnTheScreen();
   expect(screen.getByText('You’re here now')).toBeOnTheScreen();
+});
+
+test('offers no second geofence at the same position', async () => {
+  await renderGeofences();
+
+  await addGeofence('Home');
+
   expect(screen.queryByText(ADD_LABEL)).toBeNull();
 });
 

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import {
   createFakeDevice,
@@ -18,6 +17,7 @@ import {
   advanceSeconds,
   buildCrowd,
   buildEntry,
+  enableVerifiedFilter,
   getListRequests,
   pressButton,
   queryPins,
@@ -27,13 +27,7 @@ import {
 import { fakeSocket } from '../../../dev/testing/fakeSocket';
 import * as mapMarkers from '../../components/MapMarkers';
 import { refreshVisibility } from '../../features/discovery/lib/discoveryCache';
-import {
-  NO_FILTERS,
-  storedFilters,
-} from '../../features/discovery/lib/filters';
-import type { MapCanvasProps } from '../../gateways';
 import { offsetPosition } from '../../lib/distance';
-import type { Account } from '../../session/Account';
 import { MapScreen } from './MapScreen';
 
 const Subject = withDiscoveryServices(MapScreen);
@@ -45,22 +39,13 @@ beforeEach(() => {
   serveNearby([ANA, BRUNO]);
 });
 
-async function renderMap(
-  deviceUpdate?: DeviceUpdate,
-  device = createFakeDevice(deviceUpdate),
-) {
+async function renderMap(deviceUpdate?: DeviceUpdate) {
   const rendered = await renderScreen(Subject, {
-    device,
+    device: createFakeDevice(deviceUpdate),
     destinations: ['MemberProfile', 'Chat', 'CityFilter'],
   });
   await advanceSeconds(1);
   return rendered;
-}
-
-async function enableVerifiedFilter(account: Account) {
-  const filters = { ...NO_FILTERS, isVerifiedOnly: true };
-  await act(() => account.storage.open(storedFilters).set(filters));
-  await advanceSeconds(1);
 }
 
 describe('members', () => {
@@ -145,18 +130,27 @@ describe('refreshing', () => {
     expect(renderPin).toHaveBeenCalledTimes(renderCount);
   });
 
-  test('pauses behind another screen, and resumes at once', async () => {
-    const { navigation } = await renderMap();
+  test('pauses behind another screen', async () => {
+    await renderMap();
     await pressButton('Ana, 27, on the map');
     server.resetHistory();
 
     await advanceSeconds(40);
+
     expect(getListRequests()).toHaveLength(0);
+  });
+
+  test('resumes at once on returning from another screen', async () => {
+    const { navigation } = await renderMap();
+    await pressButton('Ana, 27, on the map');
+    server.resetHistory();
+
     await act(async () => navigation.goBack());
+
     expect(getListRequests()).toHaveLength(1);
   });
 
-  test('pauses in the background, and resumes at once', async () => {
+  test('pauses in the background', async () => {
     const { device } = await renderMap();
     act(() => device.update({ isForeground: false }));
     server.resetHistory();
@@ -164,7 +158,15 @@ describe('refreshing', () => {
     await advanceSeconds(40);
 
     expect(getListRequests()).toHaveLength(0);
+  });
+
+  test('resumes at once in the foreground', async () => {
+    const { device } = await renderMap();
+    act(() => device.update({ isForeground: false }));
+    server.resetHistory();
+
     await act(async () => device.update({ isForeground: true }));
+
     expect(getListRequests()).toHaveLength(1);
   });
 
@@ -325,74 +327,5 @@ describe('states', () => {
     expect(
       screen.getByText('People nearby will appear when you reconnect.'),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('with map tiles', () => {
-  async function renderWithCanvas() {
-    const device = createFakeDevice();
-    const MapCanvas = jest.fn((_props: MapCanvasProps) => <View />);
-    device.gateways.MapCanvas = MapCanvas;
-    const { account } = await renderMap({}, device);
-    return {
-      account,
-      device,
-      getCanvasProps: () => MapCanvas.mock.lastCall![0],
-    };
-  }
-
-  test('falls back to the plain canvas after onLoadError', async () => {
-    const { getCanvasProps } = await renderWithCanvas();
-    expect(queryPins()).toHaveLength(0);
-
-    act(() => getCanvasProps().onLoadError());
-
-    expect(queryPins()).toHaveLength(2);
-  });
-
-  test('loads the tiles again on reconnecting', async () => {
-    const { device, getCanvasProps } = await renderWithCanvas();
-    act(() => device.update({ isOnline: false }));
-    act(() => getCanvasProps().onLoadError());
-
-    await act(async () => device.update({ isOnline: true }));
-
-    expect(queryPins()).toHaveLength(0);
-  });
-
-  test('a visible member has no dashed ring while offline', async () => {
-    const { device, getCanvasProps } = await renderWithCanvas();
-
-    await act(async () => device.update({ isOnline: false }));
-
-    expect(getCanvasProps().circleStyle.isDashed).toBe(false);
-  });
-
-  test('a filter change moves no pin of a member who stays listed', async () => {
-    const { account, getCanvasProps } = await renderWithCanvas();
-    const getPoint = () => {
-      const { markers } = getCanvasProps();
-      const { x, y } = markers.find(({ id }) => id === BRUNO.userId)!;
-      return { x, y };
-    };
-    const expectedPoint = getPoint();
-    serveNearby([BRUNO]);
-
-    await enableVerifiedFilter(account);
-
-    expect(getPoint()).toEqual(expectedPoint);
-  });
-
-  test('follows the member again after recentring', async () => {
-    const { getCanvasProps } = await renderWithCanvas();
-    act(() => getCanvasProps().onGesture());
-    expect(getCanvasProps().isFollowing).toBe(false);
-
-    await pressButton('Centre the map on me');
-
-    expect(getCanvasProps()).toMatchObject({
-      isFollowing: true,
-      center: START_POSITION,
-    });
   });
 });
