@@ -194,6 +194,30 @@ describe('refreshing', () => {
     expect(queryPins()).toHaveLength(1);
   });
 
+  test('visibility:update repeats a first request that is still pending', async () => {
+    server.onGet('/nearby').reply(() => new Promise(() => {}));
+    await renderMap();
+    serveNearby([ANA]);
+
+    act(() => fakeSocket.emit('visibility:update', {}));
+    await advanceSeconds(1);
+
+    expect(queryPins()).toHaveLength(1);
+  });
+
+  test.each(['connect', 'sync:required'] as const)(
+    'applies a missed block after %s',
+    async eventName => {
+      await renderMap();
+      serveNearby([ANA]);
+
+      act(() => fakeSocket.emit(eventName, {}));
+      await advanceSeconds(1);
+
+      expect(queryPins()).toHaveLength(1);
+    },
+  );
+
   test('visibility:update drops a stored list that cannot be refetched', async () => {
     const { device, runtime } = await renderMap();
     screen.unmount();

@@ -4,7 +4,7 @@ import { createSocketClient } from '../../../api/socket';
 import { useAccount } from '../../../context/AccountContext';
 import { runDetached } from '../../../lib/logError';
 import { BLOCKS_KEY } from '../../blocking/hooks/useBlockedMembers';
-import { refreshVisibility } from '../lib/discoveryCache';
+import { refetchMembers, refreshVisibility } from '../lib/discoveryCache';
 import { createPresenceReporter } from '../lib/PresenceReporter';
 
 /** Reports presence and applies blocks on every screen of the signed-in app. */
@@ -16,15 +16,21 @@ export function useDiscoveryServices(): void {
     [account],
   );
 
-  useEffect(
-    () =>
-      account.getService(createSocketClient).on('visibility:update', () => {
-        refreshVisibility(account.queryClient);
+  useEffect(() => {
+    const { queryClient } = account;
+    const socket = account.getService(createSocketClient);
+    const cleanups = [
+      socket.on('visibility:update', () => {
+        refreshVisibility(queryClient);
         runDetached(
           'Refetching blocks',
-          account.queryClient.invalidateQueries({ queryKey: BLOCKS_KEY }),
+          queryClient.invalidateQueries({ queryKey: BLOCKS_KEY }),
         );
       }),
-    [account],
-  );
+      // After these, a `visibility:update` may have been lost.
+      socket.on('connect', () => refetchMembers(queryClient)),
+      socket.on('sync:required', () => refetchMembers(queryClient)),
+    ];
+    return () => cleanups.forEach(cleanup => cleanup());
+  }, [account]);
 }

@@ -5,6 +5,7 @@ import type { Page } from '../../../api/types';
 import { runDetached } from '../../../lib/logError';
 
 export const discoveryKeys = {
+  all: ['discovery'],
   memberLists: ['discovery', 'memberLists'],
   nearby: ['discovery', 'memberLists', 'nearby'],
   cityMembers: ['discovery', 'memberLists', 'city'],
@@ -83,11 +84,17 @@ export function refreshVisibility(queryClient: QueryClient): void {
     EMPTY_LIST,
     { updatedAt: 0 },
   );
+  refetchMembers(queryClient);
+}
+
+/** Refetches the active lists and profiles. */
+export function refetchMembers(queryClient: QueryClient): void {
+  const filters = { queryKey: discoveryKeys.all };
   runDetached(
-    'Refreshing visibility',
-    Promise.all([
-      queryClient.invalidateQueries({ queryKey: discoveryKeys.profiles }),
-      queryClient.invalidateQueries({ queryKey: discoveryKeys.memberLists }),
-    ]),
+    'Refetching members',
+    // Invalidation alone would keep a query's first request, which may be outdated.
+    queryClient
+      .cancelQueries(filters)
+      .then(() => queryClient.invalidateQueries(filters)),
   );
 }
