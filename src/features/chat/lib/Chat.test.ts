@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { server } from '../../../../dev/testing';
 import {
   advanceTime,
@@ -9,13 +7,16 @@ import {
   startChatServer,
   type FakeChatServer,
 } from '../../../../dev/testing/chat';
+import {
+  getBodies,
+  getUnreadCount,
+  HISTORY,
+  launchWithOpenThread,
+  makeServerUnreachable,
+  receiveMessages,
+} from '../../../../dev/testing/chatThreads';
 import { fakeSocket } from '../../../../dev/testing/fakeSocket';
-import { CATCH_UP_RETRY_DELAY_MS, MAX_SYNC_DELAY_MS, type Chat } from './Chat';
-import { selectSummary } from './ConversationList';
-import { RECENT_MESSAGE_COUNT } from './messageHistory';
-import { STORED_THREAD_COUNT } from './ThreadCache';
-
-const HISTORY = ['Hello!', 'Hi there'];
+import { CATCH_UP_RETRY_DELAY_MS, MAX_SYNC_DELAY_MS } from './Chat';
 
 let chatServer: FakeChatServer;
 
@@ -28,47 +29,11 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function launchWithOpenThread() {
-  const launch = await launchChat();
-  const thread = launch.chat.threads.get(ANA.userId);
-  const closeThread = thread.open();
-  await advanceTime();
-  return { ...launch, thread, closeThread };
-}
-
-function getBodies(chat: Chat, userId = ANA.userId) {
-  return chat.threads
-    .get(userId)
-    .getMessages()
-    .map(message => message.body);
-}
-
-function getUnreadCount(chat: Chat) {
-  return selectSummary(chat.conversations.store.getState()).unreadCount;
-}
-
-function receiveMessages(count: number) {
-  return Array.from(
-    { length: count },
-    (_, index) => chatServer.receive(ANA, `Message ${index + 1}`).body,
-  );
-}
-
-function makeServerUnreachable() {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  chatServer.isReachable = false;
-}
-
-async function readStorage() {
-  const keys = await AsyncStorage.getAllKeys();
-  return JSON.stringify(await AsyncStorage.multiGet(keys));
-}
-
 describe('catch-up', () => {
   test('five messages that arrived while offline appear in order', async () => {
     const { chat, device } = await launchWithOpenThread();
     device.update({ isOnline: false });
-    const bodies = receiveMessages(5);
+    const bodies = receiveMessages(chatServer, 5);
 
     device.update({ isOnline: true });
     await advanceTime();
@@ -80,7 +45,7 @@ describe('catch-up', () => {
     const { chat, device } = await launchChat();
     device.update({ isForeground: false });
     chatServer.emitsEvents = false;
-    receiveMessages(2);
+    receiveMessages(chatServer, 2);
 
     device.update({ isForeground: true });
     await advanceTime();
@@ -91,7 +56,7 @@ describe('catch-up', () => {
   test('runs after sync:required', async () => {
     const { chat } = await launchChat();
     chatServer.emitsEvents = false;
-    receiveMessages(2);
+    receiveMessages(chatServer, 2);
 
     fakeSocket.emit('sync:required', {});
     await advanceTime(MAX_SYNC_DELAY_MS);
@@ -114,7 +79,7 @@ describe('catch-up', () => {
   test('leaves no gap after missing more than a page', async () => {
     const { chat, device, thread } = await launchWithOpenThread();
     device.update({ isOnline: false });
-    const bodies = receiveMessages(60);
+    const bodies = receiveMessages(chatServer, 60);
     device.update({ isOnline: true });
     await advanceTime();
     expect(getBodies(chat)).toEqual(bodies.slice(-50));
@@ -125,7 +90,7 @@ describe('catch-up', () => {
   });
 
   test('is retried after a server failure', async () => {
-    makeServerUnreachable();
+    makeServerUnreachable(chatServer);
     const { chat } = await launchChat();
     chatServer.isReachable = true;
 
@@ -172,69 +137,6 @@ describe('event order', () => {
   });
 });
 
-describe('reading', () => {
-  test('a message in the focused thread is read', async () => {
-    const { chat, thread } = await launchWithOpenThread();
-    chat.reads.focus(thread);
-
-    chatServer.receive(ANA, 'Coffee?');
-    await advanceTime();
-
-    expect(chatServer.conversations[ANA.userId].readSequence).toBe(3);
-  });
-
-  test('a locked phone leaves messages unread until it is unlocked', async () => {
-    const { chat, device, thread } = await launchWithOpenThread();
-    chat.reads.focus(thread);
-    device.update({ isForeground: false });
-    chatServer.receive(ANA, 'Coffee?');
-    await advanceTime();
-    expect(chatServer.conversations[ANA.userId].unreadCount).toBe(1);
-
-    device.update({ isForeground: true });
-    await advanceTime();
-
-    expect(chatServer.conversations[ANA.userId].unreadCount).toBe(0);
-  });
-
-  test('a thread under another screen stays unread', async () => {
-    const { chat, thread } = await launchWithOpenThread();
-    const blur = chat.reads.focus(thread);
-    blur();
-
-    chatServer.receive(ANA, 'Coffee?');
-    await advanceTime();
-
-    expect(getUnreadCount(chat)).toBe(1);
-  });
-
-  test('messages that failed to load stay unread', async () => {
-    receiveMessages(3);
-    const { chat } = await launchChat();
-    makeServerUnreachable();
-    const thread = chat.threads.get(ANA.userId);
-
-    thread.open();
-    chat.reads.focus(thread);
-    await advanceTime();
-
-    expect(getUnreadCount(chat)).toBe(3);
-  });
-
-  test('a read made offline reaches the server after a restart', async () => {
-    const launch = await launchWithOpenThread();
-    chatServer.receive(ANA, 'Coffee?');
-    launch.device.update({ isOnline: false });
-    launch.chat.reads.focus(launch.thread);
-    const { device } = await relaunchChat(launch);
-
-    device.update({ isOnline: true });
-    await advanceTime();
-
-    expect(chatServer.conversations[ANA.userId].unreadCount).toBe(0);
-  });
-});
-
 describe('paging', () => {
   function receiveRequests(count: number) {
     for (let index = 0; index < count; index++) {
@@ -254,7 +156,7 @@ describe('paging', () => {
     receiveRequests(45);
     const { chat, device } = await launchChat();
     device.update({ isOnline: false });
-    makeServerUnreachable();
+    makeServerUnreachable(chatServer);
 
     chat.reads.focus(chat.threads.get('user-m44'));
     await advanceTime();
@@ -273,7 +175,7 @@ describe('paging', () => {
   });
 
   test('a stored thread pages back to its first message', async () => {
-    const bodies = receiveMessages(70);
+    const bodies = receiveMessages(chatServer, 70);
     const { chat } = await relaunchChat(await launchWithOpenThread());
     const thread = chat.threads.get(ANA.userId);
 
@@ -281,63 +183,5 @@ describe('paging', () => {
     await thread.loadOlder();
 
     expect(getBodies(chat)).toEqual([...HISTORY, ...bodies]);
-  });
-});
-
-describe('storage', () => {
-  test('the newest messages of a thread open without the server', async () => {
-    const bodies = receiveMessages(40);
-    const launch = await launchWithOpenThread();
-    makeServerUnreachable();
-
-    const { chat } = await relaunchChat(launch);
-
-    expect(getBodies(chat)).toEqual(bodies.slice(-RECENT_MESSAGE_COUNT));
-  });
-
-  test('a thread stored before its last message gets that message', async () => {
-    const launch = await launchWithOpenThread();
-    const keys = await AsyncStorage.getAllKeys();
-    const threadsKey = keys.find(key => key.endsWith('threads'))!;
-    const earlierThreads = await AsyncStorage.getItem(threadsKey);
-    chatServer.receive(ANA, 'Coffee?');
-    await advanceTime();
-    await AsyncStorage.setItem(threadsKey, earlierThreads!);
-
-    const { chat } = await relaunchChat(launch);
-
-    expect(getBodies(chat)).toEqual([...HISTORY, 'Coffee?']);
-  });
-
-  test('only the most recent threads are stored', async () => {
-    await launchWithOpenThread();
-
-    for (let index = 0; index < STORED_THREAD_COUNT; index++) {
-      const member = chatServer.addMember(`M${index}`);
-      chatServer.receive(member, 'Hey');
-      chatServer.send(member, 'Hey');
-    }
-
-    expect(await readStorage()).not.toContain('Hello!');
-  });
-
-  test('a block erases the stored thread', async () => {
-    await launchWithOpenThread();
-
-    chatServer.remove(ANA);
-
-    expect(await readStorage()).not.toMatch(/Hello!|Hi there/);
-  });
-
-  test('a block made while offline erases it at the next catch-up', async () => {
-    const { closeThread, device } = await launchWithOpenThread();
-    closeThread();
-    device.update({ isOnline: false });
-    chatServer.remove(ANA);
-
-    device.update({ isOnline: true });
-    await advanceTime();
-
-    expect(await readStorage()).not.toMatch(/Hello!|Hi there/);
   });
 });
