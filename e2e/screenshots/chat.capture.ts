@@ -127,6 +127,9 @@ test('list and threads', async ({ createMember, openPhone }) => {
   await typeAndSend(phone, 'Ordering yours now');
   await getMessageInput(phone).fill('Flat white, right?');
   await captureScreen(page, 'thread-offline');
+  await getBubble(phone, 'Ordering yours now').click({ delay: 800 });
+  await captureScreen(page, 'pending-message-menu');
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await goBack();
   await captureScreen(page, 'list-offline');
 
