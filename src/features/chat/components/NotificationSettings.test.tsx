@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../../dev/gateways';
 import { renderScreen } from '../../../../dev/testing';
@@ -25,11 +25,11 @@ test('stores a channel that is turned off', async () => {
 test('asks for a permission that can still be requested', async () => {
   await renderSettings('requestable');
 
-  fireEvent.press(screen.getByText('Notifications are off'));
-
-  await waitFor(() =>
-    expect(screen.queryByText('Notifications are off')).toBeNull(),
+  await act(async () =>
+    fireEvent.press(screen.getByText('Notifications are off')),
   );
+
+  expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
 });
 
 test('opens the system settings for a blocked permission', async () => {
