@@ -19,7 +19,7 @@ jest.mock('react-native-modal', () => require('./InstantModal'));
 // Tests provoke these errors. Warnings from React and libraries still print.
 jest.mock('../../src/lib/logError', () => ({
   logError: () => {},
-  runDetached: (_context, task) => void task.catch(() => {}),
+  runDetached: (_context, task) => task.catch(() => {}),
 }));
 
 setUpTests();
