@@ -36,6 +36,8 @@ export function applyTextScale(textScale: number): void {
   const getDimensions = Dimensions.get;
   Dimensions.get = name =>
     Object.assign(getDimensions(name), { fontScale: textScale });
+  // A resize hands listeners new objects, without a call of `get`.
+  Dimensions.addEventListener('change', () => Dimensions.get('window'));
 }
 
 /** Makes Escape act as Android's back button for `BackHandler` listeners. */
