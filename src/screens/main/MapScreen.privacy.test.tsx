@@ -236,4 +236,16 @@ describe('geofences', () => {
 
     expect(screen.getByText('You may still be on the map')).toBeOnTheScreen();
   });
+
+  test('warns of an unreported entry while offline with nobody nearby', async () => {
+    serveNearby([]);
+    const { account, device } = await renderMap();
+    act(() => device.update({ isOnline: false }));
+
+    await act(() =>
+      account.getService(createGeofenceStore).add('Home', START_POSITION),
+    );
+
+    expect(screen.getByText(UNCONFIRMED_MESSAGE)).toBeOnTheScreen();
+  });
 });

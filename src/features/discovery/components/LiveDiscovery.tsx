@@ -55,7 +55,8 @@ export function LiveDiscovery() {
   );
   // At the full stop the map is covered, so it keeps the half stop's camera.
   const sheetInset = stop === SheetStop.Peek ? heights.peek : heights.half;
-  const hasNotice = view.kind === 'empty' && concealment !== null;
+  const hasNotice =
+    concealment !== null && (view.kind === 'empty' || !concealment.isConfirmed);
 
   function changeStop(nextStop: SheetStop): void {
     if (nextStop < stop) {
