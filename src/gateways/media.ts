@@ -20,7 +20,6 @@ export interface ImagePickerGateway {
   ): Promise<void>;
   /** Idempotent for a file that no longer exists. */
   deleteImage(image: LocalImage): Promise<void>;
-  deleteAllImages(): Promise<void>;
 }
 
 export interface ClipboardGateway {

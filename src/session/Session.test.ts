@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
+import { buildLocalImage } from '../../dev/gateways';
 import {
   buildMe,
   closeRuntime,
@@ -10,6 +11,7 @@ import {
   server,
   TEST_TOKENS,
 } from '../../dev/testing';
+import { recordPickedImages } from '../storage/pickedImages';
 import { getGeofencesKey } from '../storage/secureKeys';
 import { persistedQuery } from './queryClient';
 
@@ -214,6 +216,20 @@ describe('signing out', () => {
     device.update({ isForeground: true });
 
     await waitFor(() => expect(server.history.post).toHaveLength(2));
+  });
+
+  test("deletes the account's images, and not an earlier account's", async () => {
+    const { account, device, runtime } = await launchSignedIn();
+    await recordPickedImages(account.storage, [buildLocalImage('first.jpg')]);
+    await runtime.session.signOut('expired');
+    server.onGet('/me').reply(200, buildMe({ id: 'second' }));
+    await runtime.session.signIn(TEST_TOKENS);
+    const ownImages = [buildLocalImage('second.jpg')];
+    await recordPickedImages(getAccount(runtime).storage, ownImages);
+
+    await runtime.session.signOut('requested');
+
+    expect(device.getState().deletedImages).toEqual(ownImages);
   });
 
   test('offline revokes the session after reconnecting', async () => {

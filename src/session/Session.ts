@@ -6,6 +6,7 @@ import { fetchMe, refreshTokens } from '../api/session';
 import { TokenManager } from '../api/TokenManager';
 import type { Me, TokenPair } from '../api/types';
 import { logError, runDetached } from '../lib/logError';
+import { storedPickedImages } from '../storage/pickedImages';
 import { ScopedStorage } from '../storage/ScopedStorage';
 import { getGeofencesKey } from '../storage/secureKeys';
 import { Account, storedMe, type Device } from './Account';
@@ -93,7 +94,8 @@ export class Session {
       notifications.cancelAllNotifications(),
     ];
     if (!isForced) {
-      steps.push(imagePicker.deleteAllImages());
+      const images = account.storage.open(storedPickedImages).get();
+      steps.push(...images.map(image => imagePicker.deleteImage(image)));
     }
     if (reason === 'requested') {
       steps.push(this.revokeSession(account));

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { ScopedStorage } from './ScopedStorage';
 
 const storedName = { name: 'name', initialValue: '' };
@@ -34,4 +36,13 @@ test('an older format passes through each later migration', async () => {
   });
 
   expect(names.get()).toEqual({ list: ['Ana'] });
+});
+
+test('a corrupt entry leaves the others readable', async () => {
+  await storeName('first', 'Ana');
+  await AsyncStorage.setItem('account/first/other', '{"vers');
+
+  const storage = await ScopedStorage.loadForAccount('first');
+
+  expect(storage.open(storedName).get()).toBe('Ana');
 });

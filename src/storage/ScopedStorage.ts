@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { logError } from '../lib/logError';
 import {
   StoredValue,
   type StoredRecord,
@@ -34,8 +35,13 @@ export class ScopedStorage {
     );
     const records = new Map<string, StoredRecord>();
     for (const [key, json] of entries) {
-      if (json !== null) {
-        records.set(key, JSON.parse(json));
+      try {
+        if (json !== null) {
+          records.set(key, JSON.parse(json));
+        }
+      } catch (error) {
+        // One corrupt entry must not keep the app, and Panic, from opening.
+        logError(`Reading ${key}`, error);
       }
     }
     return new ScopedStorage(keyPrefix, records);

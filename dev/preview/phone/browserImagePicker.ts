@@ -2,16 +2,6 @@ import { v4 as createUuid } from 'uuid';
 
 import type { ImagePickerGateway, LocalImage } from '../../../src/gateways';
 
-const PICKED_URIS_KEY = 'preview/pickedImageUris';
-
-function getPickedUris(): string[] {
-  return JSON.parse(sessionStorage.getItem(PICKED_URIS_KEY) ?? '[]');
-}
-
-function setPickedUris(uris: string[]): void {
-  sessionStorage.setItem(PICKED_URIS_KEY, JSON.stringify(uris));
-}
-
 async function requestFile(uri: string, init?: RequestInit): Promise<Response> {
   const response = await fetch(uri, init);
   if (!response.ok) {
@@ -35,7 +25,6 @@ function chooseFiles(maxCount: number): Promise<File[]> {
 async function storeFile(file: File): Promise<LocalImage> {
   const uri = `/device-files/${createUuid()}`;
   await requestFile(uri, { method: 'PUT', body: file });
-  setPickedUris([...getPickedUris(), uri]);
   return {
     uri,
     fileName: file.name,
@@ -50,7 +39,6 @@ async function pickImages(maxCount: number): Promise<LocalImage[]> {
 
 async function deleteFile(uri: string): Promise<void> {
   await requestFile(uri, { method: 'DELETE' });
-  setPickedUris(getPickedUris().filter(pickedUri => pickedUri !== uri));
 }
 
 /** The browser's file chooser, as both the photo library and the camera. */
@@ -62,7 +50,4 @@ export const browserImagePicker: ImagePickerGateway = {
     form.append(fieldName, new File([bytes], fileName, { type: mimeType }));
   },
   deleteImage: image => deleteFile(image.uri),
-  async deleteAllImages() {
-    await Promise.all(getPickedUris().map(deleteFile));
-  },
 };

@@ -99,5 +99,4 @@ export const imagePickerGateway: ImagePickerGateway = {
   },
 
   deleteImage: image => deleteIfExists(getPath(image.fileName)),
-  deleteAllImages: () => deleteIfExists(DIRECTORY_PATH),
 };

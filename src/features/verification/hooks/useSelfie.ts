@@ -8,6 +8,7 @@ import {
 } from '../../../context/AccountContext';
 import type { LocalImage } from '../../../gateways';
 import { logError, runDetached } from '../../../lib/logError';
+import { recordPickedImages } from '../../../storage/pickedImages';
 import type { StoredValueDefinition } from '../../../storage/StoredValue';
 import { createUploadQueue } from '../../uploads/lib/uploadQueue';
 import { canRequestVerification } from '../lib/verificationRules';
@@ -59,6 +60,7 @@ export function useSelfie(): {
       }
       const image = await account.gateways.imagePicker.takeSelfie();
       if (image) {
+        await recordPickedImages(account.storage, [image]);
         await replaceSelfie(image);
       }
     } catch (error) {
