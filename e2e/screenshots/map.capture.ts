@@ -42,6 +42,15 @@ test('map with members', async ({ createMember, openPhone }) => {
   await expect(page.getByText(/^You’re still visible/)).toBeHidden();
   await captureScreen(page, 'map-07-hide-failed');
 
+  await phone.updateDevice({ isOnline: true });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('You’re hidden')).toBeVisible();
+  await page.route(`${API_URL}/me{,/hidden}`, route => route.abort());
+  await page.getByRole('button', { name: 'Go visible' }).click();
+  await expect(page.getByText(/so you may be visible/)).toBeVisible();
+  await expect(page.getByText(/so you may be visible/)).toBeHidden();
+  await captureScreen(page, 'map-07-visibility-unconfirmed');
+
   const largeTextPhone = await openPhone(maya, {
     textScale: 2,
     hasMapTiles: false,

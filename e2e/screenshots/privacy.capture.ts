@@ -26,6 +26,12 @@ test('private places', async ({ createMember, openPhone, origin }) => {
   });
   await captureScreen(page, 'geofences-04-outside');
 
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByText('Visible', { exact: true })).toBeVisible();
+  await phone.updateDevice({ isOnline: false, position: origin });
+  await expect(page.getByText(/until we connect/)).toBeVisible();
+  await captureScreen(page, 'geofences-04-unconfirmed');
+
   const { page: newPage } = await openPhone(maya);
   await expect(getPin(newPage, 'Ana')).toBeVisible();
   await captureScreen(newPage, 'geofences-05-new-phone');

@@ -1,5 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -12,6 +12,9 @@ import type { Concealment } from '../hooks/useConcealment';
 import { useHiddenMode } from '../hooks/useHiddenMode';
 import { useIsWideWindow } from '../hooks/useIsWideWindow';
 
+/** From this scale, the lasting hidden notice would crowd out the map and the list. */
+const LARGE_FONT_SCALE = 1.5;
+
 /** Says why the member is on no one's map, with the action that changes it. */
 export function ConcealmentNotice({
   concealment,
@@ -21,6 +24,7 @@ export function ConcealmentNotice({
   const navigation = useMainNavigation();
   const { isPending, setHidden } = useHiddenMode();
   const isWide = useIsWideWindow();
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const openGeofences = (): void => navigation.navigate('Geofences');
 
   switch (concealment.reason) {
@@ -28,7 +32,11 @@ export function ConcealmentNotice({
       return (
         <NoticeCard
           title="You’re hidden"
-          message="You can browse, but you’re not on anyone’s map."
+          message={
+            isTextLarge
+              ? undefined
+              : 'You can browse, but you’re not on anyone’s map.'
+          }
           action={{
             label: 'Go visible',
             icon: isWide ? Eye : undefined,
@@ -72,26 +80,28 @@ export function ConcealmentNotice({
 
 interface NoticeCardProps {
   title: string;
-  message: string;
+  message?: string;
   action: ButtonProps;
 }
 
 function NoticeCard({ title, message, action }: NoticeCardProps) {
   const isWide = useIsWideWindow();
-  useAnnouncement(`${title}. ${message}`);
+  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
         <Text weight="bold" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
-        <Text
-          variant={isWide ? 'footnote' : 'caption'}
-          color="textSecondary"
-          maxFontSizeMultiplier={1.5}
-        >
-          {message}
-        </Text>
+        {message && (
+          <Text
+            variant={isWide ? 'footnote' : 'caption'}
+            color="textSecondary"
+            maxFontSizeMultiplier={1.5}
+          >
+            {message}
+          </Text>
+        )}
       </View>
       <Button size="sm" style={styles.action} {...action} />
     </Card>
