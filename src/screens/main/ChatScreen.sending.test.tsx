@@ -14,7 +14,7 @@ import {
   typeMessage,
 } from '../../../dev/testing/chatScreens';
 import { fakeSocket, NO_ACK } from '../../../dev/testing/fakeSocket';
-import * as bubbleModule from '../../features/chat/components/MessageBubble';
+import * as bubbleModule from '../../features/chat/components/ChatBubble';
 
 let chatServer: FakeChatServer;
 
@@ -28,7 +28,7 @@ describe('the composer', () => {
   beforeEach(() => chatServer.startConversation(ANA));
 
   test('a keystroke renders no message row', async () => {
-    const renderBubble = jest.spyOn(bubbleModule, 'MessageBubble');
+    const renderBubble = jest.spyOn(bubbleModule, 'ChatBubble');
     await renderThread();
     expect(renderBubble).toHaveBeenCalled();
     renderBubble.mockClear();

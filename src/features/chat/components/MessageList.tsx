@@ -9,7 +9,7 @@ import type { ThreadView } from '../hooks/useThread';
 import { UNKNOWN_MEMBER_NAME } from '../hooks/useThreadActions';
 import type { ThreadRow } from '../lib/threadRows';
 import { DayDivider } from './DayDivider';
-import { MessageBubble } from './MessageBubble';
+import { ChatBubble } from './ChatBubble';
 import { PagingStatus } from './PagingStatus';
 import { RefusalNotice } from './RefusalNotice';
 
@@ -100,7 +100,7 @@ const Row = memo(function ThreadRowContent({
   const entry = row.outboxEntry;
   return (
     <>
-      <MessageBubble row={row} peerName={peerName} />
+      <ChatBubble row={row} peerName={peerName} />
       {entry?.refusal && (
         <RefusalNotice
           entry={entry}

@@ -14,12 +14,12 @@ import { useMessageMenu } from '../hooks/useMessageMenu';
 import type { MessageRow } from '../lib/threadRows';
 import { STATUS_LABELS, StatusIcon } from './StatusIcon';
 
-interface MessageBubbleProps {
+interface ChatBubbleProps {
   row: MessageRow;
   peerName: string;
 }
 
-export function MessageBubble({ row, peerName }: MessageBubbleProps) {
+export function ChatBubble({ row, peerName }: ChatBubbleProps) {
   const styles = useStyles();
   const openMenu = useMessageMenu(row, peerName);
   const { formatTime } = useDateFormatters();
