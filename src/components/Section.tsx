@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type TextColor } from '../theme';
 import { Text } from './Text';
 
-interface SectionHeaderProps {
+interface SectionHeadingProps {
   title: string;
   color?: TextColor;
   /** Secondary text at the trailing edge. */
   hint?: string;
 }
 
-export function SectionHeader({ title, color, hint }: SectionHeaderProps) {
+export function SectionHeading({ title, color, hint }: SectionHeadingProps) {
   return (
     <View style={styles.header}>
       <Text role="heading" variant="footnote" weight="bold" color={color}>
@@ -26,14 +26,14 @@ export function SectionHeader({ title, color, hint }: SectionHeaderProps) {
   );
 }
 
-/** A `SectionHeader` above its content. */
+/** A `SectionHeading` above its content. */
 export function Section({
   children,
-  ...headerProps
-}: SectionHeaderProps & { children: ReactNode }) {
+  ...headingProps
+}: SectionHeadingProps & { children: ReactNode }) {
   return (
     <View style={styles.section}>
-      <SectionHeader {...headerProps} />
+      <SectionHeading {...headingProps} />
       {children}
     </View>
   );

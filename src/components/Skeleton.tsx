@@ -25,7 +25,7 @@ interface SkeletonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Pulses its `SkeletonBlock`s, and reads as "Loading". */
+/** Pulses its `SkeletonShape`s, and reads as "Loading". */
 export function Skeleton({ children, style }: SkeletonProps) {
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -45,19 +45,19 @@ export function Skeleton({ children, style }: SkeletonProps) {
   );
 }
 
-interface SkeletonBlockProps {
+interface SkeletonShapeProps {
   width?: DimensionValue;
   height?: DimensionValue;
   borderRadius?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SkeletonBlock({
+export function SkeletonShape({
   width = '100%',
   height = 12,
   borderRadius = radius.pill,
   style,
-}: SkeletonBlockProps) {
+}: SkeletonShapeProps) {
   const styles = useStyles();
   return (
     <View style={[styles.block, { width, height, borderRadius }, style]} />
@@ -81,10 +81,10 @@ export function SkeletonRows({
     <Skeleton style={style}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
-          <SkeletonBlock width={avatarSize} height={avatarSize} />
+          <SkeletonShape width={avatarSize} height={avatarSize} />
           <View style={styles.lines}>
-            <SkeletonBlock width="40%" height={14} />
-            <SkeletonBlock width="65%" />
+            <SkeletonShape width="40%" height={14} />
+            <SkeletonShape width="65%" />
           </View>
         </View>
       ))}

@@ -13,7 +13,7 @@ import {
 } from '../theme';
 import { FieldError } from './FieldError';
 import { Icon, type IconComponent } from './Icon';
-import { SectionHeader } from './Section';
+import { SectionHeading } from './Section';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -47,7 +47,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
-      {!isLabelHidden && <SectionHeader title={label} hint={hint} />}
+      {!isLabelHidden && <SectionHeading title={label} hint={hint} />}
       <View
         style={[
           styles.frame,

@@ -18,7 +18,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionHeader } from '../../components/Section';
+import { SectionHeading } from '../../components/Section';
 import { SkeletonRows } from '../../components/Skeleton';
 import { TextField } from '../../components/TextField';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -107,7 +107,7 @@ function CitySuggestions({ onSelect }: CityChoiceProps) {
       ) : (
         <View>
           <View style={styles.recentHeader}>
-            <SectionHeader title="Recent" color="textSecondary" />
+            <SectionHeading title="Recent" color="textSecondary" />
             <Button
               label="Clear"
               aria-label="Clear recent cities"

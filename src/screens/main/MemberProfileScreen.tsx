@@ -8,7 +8,7 @@ import { Banner } from '../../components/Banner';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Skeleton, SkeletonShape } from '../../components/Skeleton';
 import { useMe } from '../../context/AccountContext';
 import { ProfileActions } from '../../features/discovery/components/ProfileActions';
 import { useMemberProfile } from '../../features/discovery/hooks/useMemberProfile';
@@ -57,7 +57,7 @@ export function MemberProfileScreen({
           />
         ) : (
           <Skeleton>
-            <SkeletonBlock height={360} borderRadius={radius.xl} />
+            <SkeletonShape height={360} borderRadius={radius.xl} />
           </Skeleton>
         )}
       </Screen>
@@ -103,10 +103,10 @@ function buildPartialProfile(preview: MemberPreview): DisplayedProfile {
 function DetailsSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock width={96} height={36} />
-      <SkeletonBlock width={112} height={36} />
-      <SkeletonBlock />
-      <SkeletonBlock width="70%" />
+      <SkeletonShape width={96} height={36} />
+      <SkeletonShape width={112} height={36} />
+      <SkeletonShape />
+      <SkeletonShape width="70%" />
     </Skeleton>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { FieldError } from '../../../components/FieldError';
-import { SectionHeader } from '../../../components/Section';
+import { SectionHeading } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { extractDigits } from '../../../lib/digits';
 import {
@@ -41,7 +41,7 @@ export function CodeField({ ref, value, error, onChange }: CodeFieldProps) {
 
   return (
     <View style={styles.field}>
-      <SectionHeader title={LABEL} />
+      <SectionHeading title={LABEL} />
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { Skeleton, SkeletonShape } from '../../../components/Skeleton';
 import { radius, spacing } from '../../../theme';
 
 const BUBBLES = [
@@ -15,7 +15,7 @@ export function ThreadSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
       {BUBBLES.map(({ width, height, isOwn }) => (
-        <SkeletonBlock
+        <SkeletonShape
           key={width}
           width={width}
           height={height}

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { NearbyEntry } from '../../../api/discovery';
 import { Fade } from '../../../components/Fade';
 import { MemberName } from '../../../components/MemberName';
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { Skeleton, SkeletonShape } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, radius, spacing, useTheme } from '../../../theme';
@@ -67,7 +67,7 @@ export function CityGridSkeleton({ cellCount }: { cellCount: number }) {
     <Skeleton style={styles.skeleton}>
       {Array.from({ length: cellCount }, (_, index) => (
         <View key={index} style={styles.cell}>
-          <SkeletonBlock
+          <SkeletonShape
             height="auto"
             borderRadius={radius.xl}
             style={styles.skeletonCard}

@@ -6,7 +6,7 @@ import type { NearbyEntry } from '../../../api/discovery';
 import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { MemberName } from '../../../components/MemberName';
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { Skeleton, SkeletonShape } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme';
@@ -111,8 +111,8 @@ export function NearbyStripSkeleton() {
     <Skeleton style={styles.skeleton}>
       {Array.from({ length: 6 }, (_, index) => (
         <View key={index} style={styles.stripItem}>
-          <SkeletonBlock width={STRIP_AVATAR_SIZE} height={STRIP_AVATAR_SIZE} />
-          <SkeletonBlock width={36} style={styles.skeletonName} />
+          <SkeletonShape width={STRIP_AVATAR_SIZE} height={STRIP_AVATAR_SIZE} />
+          <SkeletonShape width={36} style={styles.skeletonName} />
         </View>
       ))}
     </Skeleton>

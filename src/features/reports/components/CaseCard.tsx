@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { Report } from '../../../api/reports';
 import { Card } from '../../../components/Card';
-import { SkeletonBlock } from '../../../components/Skeleton';
+import { SkeletonShape } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useDateFormatters } from '../../../context/RuntimeContext';
 import {
@@ -53,12 +53,12 @@ export function CaseCardSkeleton() {
   return (
     <Card style={styles.skeleton}>
       <View style={styles.heading}>
-        <SkeletonBlock width="45%" />
-        <SkeletonBlock width={64} height={24} />
+        <SkeletonShape width="45%" />
+        <SkeletonShape width={64} height={24} />
       </View>
-      <SkeletonBlock width="55%" height={16} />
-      <SkeletonBlock width="90%" />
-      <SkeletonBlock width="70%" />
+      <SkeletonShape width="55%" height={16} />
+      <SkeletonShape width="90%" />
+      <SkeletonShape width="70%" />
     </Card>
   );
 }

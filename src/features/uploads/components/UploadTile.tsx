@@ -48,7 +48,7 @@ export function UploadTile({
     >
       {state?.status === 'uploaded' && children}
       {state?.status === 'uploading' && (
-        <UploadProgress {...{ label, isCompact }} fraction={state.fraction} />
+        <UploadIndicator {...{ label, isCompact }} fraction={state.fraction} />
       )}
       {state?.status === 'failed' && (
         <UploadFailure
@@ -63,7 +63,7 @@ export function UploadTile({
 
 type StatusProps = Pick<ImageTileProps, 'label' | 'isCompact'>;
 
-function UploadProgress({
+function UploadIndicator({
   label,
   isCompact,
   fraction,
