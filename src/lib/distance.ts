@@ -5,13 +5,13 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The haversine distance. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
-  const haversine = (degrees: number): number =>
+  const computeHaversine = (degrees: number): number =>
     Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
   const centralHaversine =
-    haversine(to.lat - from.lat) +
+    computeHaversine(to.lat - from.lat) +
     Math.cos(from.lat * RADIANS_PER_DEGREE) *
       Math.cos(to.lat * RADIANS_PER_DEGREE) *
-      haversine(to.lon - from.lon);
+      computeHaversine(to.lon - from.lon);
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(centralHaversine));
 }
 

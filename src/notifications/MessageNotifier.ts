@@ -23,7 +23,7 @@ export class MessageNotifier {
     this.chat = account.getService(createChat);
     const push = account.gateways.createPushGateway(createSocketFeed(account));
     runDetached('Registering for push', push.register());
-    account.onClose(push.onMessage(message => this.show(message)));
+    account.onClose(push.onMessage(message => this.showMessage(message)));
 
     this.chat.conversations.store.subscribe((state, previousState) =>
       this.cancelHandled(state.conversations, previousState.conversations),
@@ -35,7 +35,7 @@ export class MessageNotifier {
     });
   }
 
-  private show({ kind, senderId, senderName, body }: PushMessage): void {
+  private showMessage({ kind, senderId, senderName, body }: PushMessage): void {
     const { id: accountId, gateways, permissions, storage } = this.account;
     const channel = kind === 'request' ? 'requests' : 'messages';
     if (

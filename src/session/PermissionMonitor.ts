@@ -41,10 +41,10 @@ export class PermissionMonitor {
   }
 
   async refresh(): Promise<void> {
-    await Promise.all(PERMISSION_NAMES.map(name => this.check(name)));
+    await Promise.all(PERMISSION_NAMES.map(name => this.checkPermission(name)));
   }
 
-  private async check(name: PermissionName): Promise<void> {
+  private async checkPermission(name: PermissionName): Promise<void> {
     const status = await this.gateways.permissions.checkPermission(name);
     // Android's check reports a blocked permission as requestable.
     if (status !== 'requestable' || this.getStatus(name) !== 'blocked') {

@@ -33,12 +33,15 @@ export class CredentialStore {
 
   /** Keeps `refreshToken` until the server has ended its session. */
   async queueRevocation(refreshToken: string): Promise<void> {
-    await this.saveUnrevoked([...(await this.loadUnrevoked()), refreshToken]);
+    await this.saveUnrevokedTokens([
+      ...(await this.loadUnrevokedTokens()),
+      refreshToken,
+    ]);
   }
 
   /** Rejects at the first retryable failure, and keeps the remaining tokens. */
   async sendRevocations(http: HttpClient): Promise<void> {
-    for (const refreshToken of await this.loadUnrevoked()) {
+    for (const refreshToken of await this.loadUnrevokedTokens()) {
       try {
         await revokeSession(http, refreshToken);
       } catch (error) {
@@ -47,17 +50,19 @@ export class CredentialStore {
         }
         logError('Revoking a session', error);
       }
-      const tokens = await this.loadUnrevoked();
-      await this.saveUnrevoked(tokens.filter(token => token !== refreshToken));
+      const tokens = await this.loadUnrevokedTokens();
+      await this.saveUnrevokedTokens(
+        tokens.filter(token => token !== refreshToken),
+      );
     }
   }
 
-  private async loadUnrevoked(): Promise<string[]> {
+  private async loadUnrevokedTokens(): Promise<string[]> {
     const json = await this.secureStorage.getItem(UNREVOKED_TOKENS_KEY);
     return JSON.parse(json ?? '[]');
   }
 
-  private saveUnrevoked(tokens: string[]): Promise<void> {
+  private saveUnrevokedTokens(tokens: string[]): Promise<void> {
     const json = JSON.stringify(tokens);
     return this.secureStorage.setItem(UNREVOKED_TOKENS_KEY, json);
   }

@@ -38,7 +38,7 @@ async function restartForm({ runtime, device }, subject) {
   });
 }
 
-function press(name) {
+function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
@@ -53,7 +53,7 @@ async function fillForm(description = REPORT_TEXT) {
 }
 
 async function submitForm({ navigation }) {
-  press('Submit report');
+  pressButton('Submit report');
   await waitFor(() =>
     expect(navigation.getCurrentRoute().name).toBe('ReportSubmitted'),
   );
@@ -66,7 +66,7 @@ async function addScreenshots(device, count) {
       buildLocalImage(`${index}.jpg`),
     ),
   });
-  press('Add screenshots');
+  pressButton('Add screenshots');
   await screen.findByText(`${count} of 5`);
 }
 
@@ -111,7 +111,7 @@ describe('submission', () => {
     await renderForm();
     fireEvent.changeText(getDescription(), REPORT_TEXT);
 
-    press('Submit report');
+    pressButton('Submit report');
 
     expect(
       await screen.findByText('Choose the closest category.'),
@@ -123,7 +123,7 @@ describe('submission', () => {
     await renderForm();
     await fillForm('a'.repeat(2003));
 
-    press('Submit report');
+    pressButton('Submit report');
 
     expect(
       await screen.findByText('Shorten this by 3 characters.'),
@@ -135,7 +135,7 @@ describe('submission', () => {
     const form = await renderForm();
     await fillForm();
     server.onPost('/reports').timeout();
-    press('Submit report');
+    pressButton('Submit report');
     await screen.findByText(/took too long/);
     server.onPost('/reports').reply(201, buildReport());
 
@@ -153,7 +153,7 @@ describe('submission', () => {
       fields: { description: 'invalid_characters' },
     });
 
-    press('Submit report');
+    pressButton('Submit report');
 
     expect(
       await screen.findByText(/characters that can’t be used/),
@@ -166,7 +166,7 @@ describe('submission', () => {
     await fillForm();
     await addScreenshots(form.device, 1);
 
-    press('Submit report');
+    pressButton('Submit report');
 
     expect(await screen.findByText(/^Can’t reach Nearish/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Retry screenshot 1')).toBeOnTheScreen();
@@ -219,8 +219,8 @@ describe('subject', () => {
     await renderForm(TIAGO);
     fireEvent.press(screen.getByRole('switch', { name: 'Also block Tiago' }));
 
-    press('Remove Tiago');
-    press('Choose a person');
+    pressButton('Remove Tiago');
+    pressButton('Choose a person');
     fireEvent.press(await screen.findByText('Rui'));
 
     expect(
@@ -232,7 +232,7 @@ describe('subject', () => {
     serveList('/reports/candidates', []);
     await renderForm();
 
-    press('Choose a person');
+    pressButton('Choose a person');
 
     expect(await screen.findByText('No recent chats')).toBeOnTheScreen();
   });
@@ -241,7 +241,7 @@ describe('subject', () => {
     server.onGet('/reports/candidates').networkError();
     await renderForm(undefined, createFakeDevice({ isOnline: false }));
 
-    press('Choose a person');
+    pressButton('Choose a person');
 
     expect(
       await screen.findByRole('button', { name: 'Try again' }),
@@ -299,7 +299,7 @@ describe('drafts', () => {
     await fillForm();
     await addScreenshots(device, 1);
 
-    press('Discard draft');
+    pressButton('Discard draft');
     fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
 
     await waitFor(() =>

@@ -18,7 +18,7 @@ function renderWithCamera(camera = 'granted', overrides = {}) {
   return renderScreen(VerificationScreen, { device });
 }
 
-async function press(name) {
+async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
@@ -47,7 +47,7 @@ test('explains the camera permission before the system prompt', async () => {
   expect(screen.getByText(/may ask to use the camera/)).toBeOnTheScreen();
   expect(device.getState().promptedPermissions).toEqual([]);
 
-  await press('Take a selfie');
+  await pressButton('Take a selfie');
 
   expect(await screen.findByText('Is your face clear?')).toBeOnTheScreen();
   expect(device.getState().promptedPermissions).toEqual(['camera']);
@@ -58,8 +58,8 @@ test('offers Settings after the permission is refused', async () => {
     promptAnswer: 'blocked',
   });
 
-  await press('Take a selfie');
-  await press('Open Settings');
+  await pressButton('Take a selfie');
+  await pressButton('Open Settings');
 
   expect(device.getState().settingsOpenCount).toBe(1);
 });
@@ -73,7 +73,7 @@ test('explains a device without a camera', async () => {
 test('uploads nothing before Send', async () => {
   await renderWithCamera();
 
-  await press('Take a selfie');
+  await pressButton('Take a selfie');
 
   await screen.findByText('Is your face clear?');
   expect(server.history.post).toEqual([]);
@@ -82,8 +82,8 @@ test('uploads nothing before Send', async () => {
 test('sends the selfie for review', async () => {
   await renderWithCamera();
 
-  await press('Take a selfie');
-  await press('Send selfie');
+  await pressButton('Take a selfie');
+  await pressButton('Send selfie');
 
   expect(await screen.findByText('Your selfie is in review')).toBeOnTheScreen();
   expect(getRequestBodies('post', '/verification')).toEqual([
@@ -94,8 +94,8 @@ test('sends the selfie for review', async () => {
 test('deletes a sent selfie from the device', async () => {
   const { device } = await renderWithCamera();
 
-  await press('Take a selfie');
-  await press('Send selfie');
+  await pressButton('Take a selfie');
+  await pressButton('Send selfie');
 
   await waitFor(() => expect(device.getState().deletedImages).toHaveLength(1));
 });
@@ -104,8 +104,8 @@ test('keeps the selfie after a failed upload', async () => {
   server.onPost('/uploads').networkError();
   await renderWithCamera();
 
-  await press('Take a selfie');
-  await press('Send selfie');
+  await pressButton('Take a selfie');
+  await pressButton('Send selfie');
 
   expect(await screen.findByText(/^Can’t reach Nearish/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send selfie' })).toBeEnabled();
@@ -116,8 +116,8 @@ test('shows a request that another device has made', async () => {
   server.onPost('/verification').reply(409, { code: 'verification_pending' });
   server.onGet('/me').reply(200, buildMe({ verificationStatus: 'pending' }));
 
-  await press('Take a selfie');
-  await press('Send selfie');
+  await pressButton('Take a selfie');
+  await pressButton('Send selfie');
 
   expect(await screen.findByText('Your selfie is in review')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ export function useBlockMember(): UseMutationResult<void, Error, string> {
     mutationFn: userId => createBlock(http, userId),
     onSuccess: (_, userId) => {
       removeCachedMember(queryClient, userId);
-      account.getService(createChat).forgetMember(userId);
+      account.getService(createChat).removeMember(userId);
       // The socket may be down, so `visibility:update` is not relied on.
       runDetached('Refetching after a block', queryClient.invalidateQueries());
     },

@@ -72,7 +72,7 @@ export function useThread(userId: string, preview?: Participant): ThreadView {
     useLastDefined(conversation?.participant) ??
     preview ??
     outboxEntries[0]?.recipient ??
-    (profile ? toParticipant(profile) : undefined);
+    (profile ? convertToParticipant(profile) : undefined);
 
   const peerReadSequence = conversation?.peerReadSequence ?? 0;
   const rows = useMemo(
@@ -117,7 +117,7 @@ function useLastDefined<T>(value: T | undefined): T | undefined {
   return value ?? lastValue;
 }
 
-function toParticipant(profile: MemberProfile): Participant {
+function convertToParticipant(profile: MemberProfile): Participant {
   const { userId, displayName, age, verified, photos } = profile;
   return { userId, displayName, age, verified, thumbUrl: photos[0].thumbUrl };
 }

@@ -92,7 +92,7 @@ export class Chat {
   }
 
   /** After a block. Unsent messages join the draft, which an unblock shows again. */
-  forgetMember(userId: string): void {
+  removeMember(userId: string): void {
     this.conversations.remove(userId);
     for (const entry of this.outbox.listEntries(userId).reverse()) {
       this.moveToDraft(entry);
@@ -136,7 +136,7 @@ export class Chat {
   private refreshConversation(userId: string): void {
     runDetached(
       'Refreshing a conversation',
-      this.conversations.refreshOne(userId),
+      this.conversations.refreshConversationWith(userId),
     );
   }
 

@@ -97,7 +97,7 @@ export class ConversationList {
     this.applyChange(userId, undefined);
   }
 
-  async refreshOne(userId: string): Promise<void> {
+  async refreshConversationWith(userId: string): Promise<void> {
     const { revision } = this;
     const conversation = await fetchConversationWith(this.account.http, userId);
     if (conversation && !this.wasRemovedSince(revision, userId)) {

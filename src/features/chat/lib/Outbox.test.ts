@@ -209,7 +209,7 @@ describe('blocking a member with unsent text', () => {
     launch.device.update({ isOnline: false });
     ['One', 'Two'].forEach(body => launch.chat.outbox.enqueue(ANA, body));
     saveDraft(launch.account, ANA.userId, 'Draft');
-    launch.chat.forgetMember(ANA.userId);
+    launch.chat.removeMember(ANA.userId);
     return launch;
   }
 

@@ -88,7 +88,7 @@ export class Thread {
   readonly sync = coalesceCalls(() =>
     this.recordError(async () => {
       await Promise.all([
-        this.conversations.refreshOne(this.userId),
+        this.conversations.refreshConversationWith(this.userId),
         this.fetchMissingMessages(),
       ]);
       // The refresh may have found the conversation, or newer messages.

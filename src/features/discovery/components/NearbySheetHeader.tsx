@@ -22,7 +22,7 @@ export function NearbySheetHeader({
   onToggle,
 }: NearbySheetHeaderProps) {
   const { totalCount, outdatedMs } = list;
-  const people =
+  const countText =
     outdatedMs === null
       ? formatCount(totalCount, 'person', 'people')
       : formatCount(totalCount, 'person was', 'people were');
@@ -35,7 +35,7 @@ export function NearbySheetHeader({
           color={outdatedMs === null ? 'text' : 'textSecondary'}
           maxFontSizeMultiplier={1.3}
         >
-          {`${people} nearby`}
+          {`${countText} nearby`}
         </Text>
         {outdatedMs === null ? (
           <ShuffleCaption />

@@ -48,7 +48,7 @@ export function useHiddenMode(): HiddenMode {
     mutationFn: async (shouldHide: boolean) => {
       if (!shouldHide) {
         await (areMissing
-          ? account.getService(createGeofenceStore).setUse(false)
+          ? account.getService(createGeofenceStore).setUsesGeofences(false)
           : account.getService(createPresenceReporter).flushReport());
       }
       await changeHiddenMode(account, shouldHide);

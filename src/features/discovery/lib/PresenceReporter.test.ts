@@ -16,13 +16,16 @@ beforeEach(() => {
   serveNearby([]);
 });
 
-async function launch(deviceUpdate: DeviceUpdate = {}, usesGeofences = false) {
+async function launchDevice(
+  deviceUpdate: DeviceUpdate = {},
+  usesGeofences = false,
+) {
   const device = createFakeDevice(deviceUpdate);
   return launchSignedIn({ device, me: { usesGeofences } });
 }
 
-async function startReporter(...options: Parameters<typeof launch>) {
-  const { account, device } = await launch(...options);
+async function startReporter(...options: Parameters<typeof launchDevice>) {
+  const { account, device } = await launchDevice(...options);
   const reporter = account.getService(createPresenceReporter);
   reporter.start();
   await advanceTimers(0);
@@ -155,7 +158,7 @@ test('stops at sign-out', async () => {
 
 describe('with geofences', () => {
   test('reports nothing until they have loaded', async () => {
-    const { account, device } = await launch();
+    const { account, device } = await launchDevice();
     let finishLoading = (_json: null) => {};
     jest
       .spyOn(device.gateways.secureStorage, 'getItem')
@@ -170,7 +173,7 @@ describe('with geofences', () => {
   });
 
   test('reports nothing when the keystore cannot be read', async () => {
-    const { account, device } = await launch();
+    const { account, device } = await launchDevice();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     jest
       .spyOn(device.gateways.secureStorage, 'getItem')

@@ -14,7 +14,7 @@ import { createGeofenceStore } from '../lib/GeofenceStore';
 export function MissingGeofencesCard() {
   const geofenceStore = useService(createGeofenceStore);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => geofenceStore.setUse(false),
+    mutationFn: () => geofenceStore.setUsesGeofences(false),
   });
   return (
     <Card style={styles.card}>

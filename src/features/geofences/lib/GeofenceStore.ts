@@ -48,7 +48,7 @@ export class GeofenceStore {
       if (this.store.getState().status === 'failed') {
         this.load();
       }
-      this.declareUse();
+      this.syncUsesGeofences();
     });
   }
 
@@ -57,7 +57,7 @@ export class GeofenceStore {
       .getItem(this.storageKey)
       .then(json => {
         this.store.setState({ ...JSON.parse(json ?? '{}'), status: 'loaded' });
-        this.declareUse();
+        this.syncUsesGeofences();
       })
       .catch(error => {
         logError('Loading geofences', error);
@@ -76,7 +76,7 @@ export class GeofenceStore {
         center,
       ].slice(-MAX_KNOWN_CENTER_COUNT),
     });
-    this.declareUse();
+    this.syncUsesGeofences();
   }
 
   /** Removing the last geofence needs the server, which must clear its flag. */
@@ -84,21 +84,21 @@ export class GeofenceStore {
     const { geofences, knownCenters } = this.store.getState();
     const remaining = geofences.filter(geofence => geofence.id !== id);
     if (remaining.length === 0) {
-      await this.setUse(false);
+      await this.setUsesGeofences(false);
     }
     await this.save({ geofences: remaining, knownCenters });
   }
 
-  async setUse(usesGeofences: boolean): Promise<void> {
+  async setUsesGeofences(usesGeofences: boolean): Promise<void> {
     await updateGeofenceUse(this.account.http, usesGeofences);
     this.account.setMe({ usesGeofences });
   }
 
   /** A failed request is repeated on the next resume or launch. */
-  private declareUse(): void {
+  private syncUsesGeofences(): void {
     const { geofences } = this.store.getState();
     if (geofences.length > 0 && !this.account.me.get().usesGeofences) {
-      runDetached('Setting usesGeofences', this.setUse(true));
+      runDetached('Setting usesGeofences', this.setUsesGeofences(true));
     }
   }
 

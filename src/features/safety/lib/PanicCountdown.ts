@@ -43,7 +43,7 @@ export class PanicCountdown {
   constructor(private readonly account: Account) {
     this.tracker = account.getService(createShareTracker);
     this.deadline = account.storage.open(storedDeadline);
-    account.onResume(() => this.tick());
+    account.onResume(() => this.checkDeadline());
     account.onClose(() => this.handleAccountClose());
     this.finishInterruptedCountdown();
   }
@@ -56,7 +56,7 @@ export class PanicCountdown {
     if (!this.isRunning()) {
       this.setDeadline(Date.now() + COUNTDOWN_MS);
       this.tracker.setPanicPending(true);
-      this.tick();
+      this.checkDeadline();
     }
   }
 
@@ -102,7 +102,7 @@ export class PanicCountdown {
     runDetached('Storing the panic deadline', this.deadline.set(deadline));
   }
 
-  private tick(): void {
+  private checkDeadline(): void {
     const deadline = this.deadline.get();
     if (deadline === null) {
       return;
@@ -111,7 +111,7 @@ export class PanicCountdown {
     if (remainingMs > COUNTDOWN_MS) {
       // The clock was set back.
       this.setDeadline(Date.now() + COUNTDOWN_MS);
-      return this.tick();
+      return this.checkDeadline();
     }
     if (remainingMs <= 0) {
       this.startPanic();
@@ -125,7 +125,7 @@ export class PanicCountdown {
     }
     clearTimeout(this.tickTimer);
     this.tickTimer = setTimeout(
-      () => this.tick(),
+      () => this.checkDeadline(),
       remainingMs % SECOND_MS || SECOND_MS,
     );
   }

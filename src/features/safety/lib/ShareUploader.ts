@@ -75,7 +75,7 @@ export class ShareUploader {
       if (!share.isRegistered) {
         await this.registerShare(share);
       }
-      this.forgetShare(share.id);
+      this.removeShare(share.id);
     } else if (isRunning(share)) {
       if (!share.isRegistered) {
         await this.registerShare(share);
@@ -101,7 +101,7 @@ export class ShareUploader {
         patchShare(share.id, { status: 'running', startedAt }),
       );
     } else {
-      this.forgetShare(share.id);
+      this.removeShare(share.id);
     }
   }
 
@@ -145,7 +145,7 @@ export class ShareUploader {
       });
     } catch (error) {
       if (hasErrorCode(error, 'share_ended')) {
-        return this.forgetShare(shareId);
+        return this.removeShare(shareId);
       }
       throw error;
     }
@@ -162,7 +162,7 @@ export class ShareUploader {
     return this.shares.get().find(({ id }) => id === shareId);
   }
 
-  private forgetShare(shareId: string): void {
+  private removeShare(shareId: string): void {
     this.sentFixes.delete(shareId);
     updateShares(this.account, shares =>
       shares.filter(share => share.id !== shareId),
