@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
 import type { City } from '../../src/api/cities';
@@ -104,13 +104,6 @@ export async function advanceSeconds(secondCount: number): Promise<void> {
   for (let second = 0; second < secondCount; second++) {
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }
-}
-
-/** Presses the last match, which is the dialog's button while one is open. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons[buttons.length - 1]);
-  await act(async () => {});
 }
 
 export function queryPins() {

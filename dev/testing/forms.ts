@@ -1,11 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Presses the button named `name`, and lets the work that it starts settle. */
+/**
+ * Presses the last button named `name`, which is a dialog's while one is open,
+ * and lets the work that it starts settle.
+ */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
+  const buttons = await screen.findAllByRole('button', { name });
   // Not returned: the handler's promise may wait for a later press.
   await act(async () => {
-    fireEvent.press(button);
+    fireEvent.press(buttons[buttons.length - 1]);
   });
 }
 

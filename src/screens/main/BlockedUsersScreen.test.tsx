@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderScreen, server } from '../../../dev/testing';
-import { advanceSeconds, pressButton } from '../../../dev/testing/discovery';
+import { advanceSeconds } from '../../../dev/testing/discovery';
+import { pressButton } from '../../../dev/testing/forms';
 import type { BlockedUser } from '../../api/blocks';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 

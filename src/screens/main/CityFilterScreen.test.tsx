@@ -5,8 +5,8 @@ import {
   advanceSeconds,
   buildCity,
   getListRequests,
-  pressButton,
 } from '../../../dev/testing/discovery';
+import { pressButton } from '../../../dev/testing/forms';
 import {
   createCitySelection,
   storedRecentCities,

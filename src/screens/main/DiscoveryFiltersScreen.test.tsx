@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../dev/testing';
-import { pressButton } from '../../../dev/testing/discovery';
+import { pressButton } from '../../../dev/testing/forms';
 import {
   NO_FILTERS,
   storedFilters,

@@ -11,10 +11,10 @@ import {
 import {
   advanceSeconds,
   getPutBodies,
-  pressButton,
   serveNearby,
   withDiscoveryServices,
 } from '../../../dev/testing/discovery';
+import { pressButton } from '../../../dev/testing/forms';
 import { offsetPosition } from '../../lib/distance';
 import { GeofencesScreen } from './GeofencesScreen';
 

@@ -7,9 +7,9 @@ import {
   buildCity,
   buildEntry,
   getListRequests,
-  pressButton,
   serveMemberList,
 } from '../../../dev/testing/discovery';
+import { pressButton } from '../../../dev/testing/forms';
 import { createCitySelection } from '../../features/discovery/hooks/useCitySelection';
 import {
   NO_FILTERS,

@@ -6,10 +6,10 @@ import {
   advanceSeconds,
   buildEntry,
   getPutBodies,
-  pressButton,
   serveNearby,
   withDiscoveryServices,
 } from '../../../dev/testing/discovery';
+import { pressButton } from '../../../dev/testing/forms';
 import type { Me } from '../../api/types';
 import { createGeofenceStore } from '../../features/geofences/lib/GeofenceStore';
 import { offsetPosition } from '../../lib/distance';

@@ -19,11 +19,11 @@ import {
   buildEntry,
   enableVerifiedFilter,
   getListRequests,
-  pressButton,
   queryPins,
   serveNearby,
   withDiscoveryServices,
 } from '../../../dev/testing/discovery';
+import { pressButton } from '../../../dev/testing/forms';
 import { fakeSocket } from '../../../dev/testing/fakeSocket';
 import * as mapMarkers from '../../components/MapMarkers';
 import { refreshVisibility } from '../../features/discovery/lib/discoveryCache';

@@ -7,11 +7,11 @@ import {
   advanceSeconds,
   buildEntry,
   enableVerifiedFilter,
-  pressButton,
   queryPins,
   serveNearby,
   withDiscoveryServices,
 } from '../../../dev/testing/discovery';
+import { pressButton } from '../../../dev/testing/forms';
 import type { MapCanvasProps } from '../../gateways';
 import { MapScreen } from './MapScreen';
 

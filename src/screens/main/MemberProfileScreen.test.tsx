@@ -5,10 +5,10 @@ import {
   advanceSeconds,
   buildEntry,
   buildProfile,
-  pressButton,
   serveNearby,
   withDiscoveryServices,
 } from '../../../dev/testing/discovery';
+import { pressButton } from '../../../dev/testing/forms';
 import { fakeSocket } from '../../../dev/testing/fakeSocket';
 import { MemberProfileScreen } from './MemberProfileScreen';
 

@@ -9,6 +9,7 @@ import {
   renderScreen,
   server,
 } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/forms';
 import {
   buildReport,
   REPORT_TEXT,
@@ -38,10 +39,6 @@ async function restartForm({ runtime, device }, subject) {
   });
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function getDescription() {
   return screen.getByLabelText('What happened?');
 }
@@ -53,7 +50,7 @@ async function fillForm(description = REPORT_TEXT) {
 }
 
 async function submitForm({ navigation }) {
-  pressButton('Submit report');
+  await pressButton('Submit report');
   await waitFor(() =>
     expect(navigation.getCurrentRoute().name).toBe('ReportSubmitted'),
   );
@@ -66,7 +63,7 @@ async function addScreenshots(device, count) {
       buildLocalImage(`${index}.jpg`),
     ),
   });
-  pressButton('Add screenshots');
+  await pressButton('Add screenshots');
   await screen.findByText(`${count} of 5`);
 }
 
@@ -111,7 +108,7 @@ describe('submission', () => {
     await renderForm();
     fireEvent.changeText(getDescription(), REPORT_TEXT);
 
-    pressButton('Submit report');
+    await pressButton('Submit report');
 
     expect(
       await screen.findByText('Choose the closest category.'),
@@ -123,7 +120,7 @@ describe('submission', () => {
     await renderForm();
     await fillForm('a'.repeat(2003));
 
-    pressButton('Submit report');
+    await pressButton('Submit report');
 
     expect(
       await screen.findByText('Shorten this by 3 characters.'),
@@ -135,7 +132,7 @@ describe('submission', () => {
     const form = await renderForm();
     await fillForm();
     server.onPost('/reports').timeout();
-    pressButton('Submit report');
+    await pressButton('Submit report');
     await screen.findByText(/took too long/);
     server.onPost('/reports').reply(201, buildReport());
 
@@ -153,7 +150,7 @@ describe('submission', () => {
       fields: { description: 'invalid_characters' },
     });
 
-    pressButton('Submit report');
+    await pressButton('Submit report');
 
     expect(
       await screen.findByText(/characters that can’t be used/),
@@ -166,7 +163,7 @@ describe('submission', () => {
     await fillForm();
     await addScreenshots(form.device, 1);
 
-    pressButton('Submit report');
+    await pressButton('Submit report');
 
     expect(await screen.findByText(/^Can’t reach Nearish/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Retry screenshot 1')).toBeOnTheScreen();
@@ -219,8 +216,8 @@ describe('subject', () => {
     await renderForm(TIAGO);
     fireEvent.press(screen.getByRole('switch', { name: 'Also block Tiago' }));
 
-    pressButton('Remove Tiago');
-    pressButton('Choose a person');
+    await pressButton('Remove Tiago');
+    await pressButton('Choose a person');
     fireEvent.press(await screen.findByText('Rui'));
 
     expect(
@@ -232,7 +229,7 @@ describe('subject', () => {
     serveList('/reports/candidates', []);
     await renderForm();
 
-    pressButton('Choose a person');
+    await pressButton('Choose a person');
 
     expect(await screen.findByText('No recent chats')).toBeOnTheScreen();
   });
@@ -241,7 +238,7 @@ describe('subject', () => {
     server.onGet('/reports/candidates').networkError();
     await renderForm(undefined, createFakeDevice({ isOnline: false }));
 
-    pressButton('Choose a person');
+    await pressButton('Choose a person');
 
     expect(
       await screen.findByRole('button', { name: 'Try again' }),
@@ -299,7 +296,7 @@ describe('drafts', () => {
     await fillForm();
     await addScreenshots(device, 1);
 
-    pressButton('Discard draft');
+    await pressButton('Discard draft');
     fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
 
     await waitFor(() =>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildLocalImage, createFakeDevice } from '../../../dev/gateways';
 import {
@@ -7,6 +7,7 @@ import {
   renderScreen,
   server,
 } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/forms';
 import { VerificationScreen } from './VerificationScreen';
 
 function renderWithCamera(camera = 'granted', overrides = {}) {
@@ -16,11 +17,6 @@ function renderWithCamera(camera = 'granted', overrides = {}) {
     ...overrides,
   });
   return renderScreen(VerificationScreen, { device });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 beforeEach(() => {
