@@ -7,6 +7,7 @@ import { applyServerError } from '../../../api/formErrors';
 import type { Schemas, TokenPair } from '../../../api/types';
 import { useDialogs } from '../../../components/DialogProvider';
 import { useRuntime } from '../../../context/RuntimeContext';
+import type { SubmittableForm } from '../../../lib/forms';
 import type { CodePurpose } from '../lib/credentialRules';
 
 /**
@@ -38,8 +39,18 @@ const FLOWS = {
   },
 } as const;
 
+interface NewPasswordForm extends SubmittableForm<{
+  verificationCode: string;
+  password: string;
+}> {
+  isPasswordSaved: boolean;
+}
+
 /** Exchanges a mailed code and a new password for a session. */
-export function useNewPasswordForm(purpose: CodePurpose, email: string) {
+export function useNewPasswordForm(
+  purpose: CodePurpose,
+  email: string,
+): NewPasswordForm {
   const { publicHttp, session } = useRuntime();
   const dialogs = useDialogs();
   const form = useForm({

@@ -5,8 +5,12 @@ import { createSession } from '../../../api/auth';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { applyServerError } from '../../../api/formErrors';
 import { useRuntime } from '../../../context/RuntimeContext';
+import type { SubmittableForm } from '../../../lib/forms';
 
-export function useSignInForm() {
+export function useSignInForm(): SubmittableForm<{
+  email: string;
+  password: string;
+}> {
   const { publicHttp, session } = useRuntime();
   const form = useForm({
     defaultValues: { email: '', password: '' },

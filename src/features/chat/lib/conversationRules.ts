@@ -8,7 +8,7 @@ import type {
 export type ConversationMap = Partial<Record<string, Conversation>>;
 
 /** Null for an ignored request, which no list shows. */
-export function getSection({
+function getSection({
   state,
   isInitiator,
 }: Conversation): ConversationSection | null {
@@ -51,7 +51,7 @@ export function adjustSummary(
 ): ConversationSummary {
   const removed = summarizeConversations({ previous });
   const added = summarizeConversations(next ? { next } : {});
-  const adjustCount = (name: keyof ConversationSummary) =>
+  const adjustCount = (name: keyof ConversationSummary): number =>
     Math.max(summary[name] - removed[name] + added[name], 0);
   return {
     requestCount: adjustCount('requestCount'),

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useDialogs } from '../../../components/DialogProvider';
 import { useToasts } from '../../../components/ToastProvider';
 import { useMe, useService } from '../../../context/AccountContext';
+import type { SubmittableForm } from '../../../lib/forms';
 import { runDetached } from '../../../lib/logError';
 import { createUploadQueue } from '../../uploads/lib/uploadQueue';
 import { resolveProfile } from '../lib/profileRules';
@@ -13,11 +14,16 @@ import {
   getProfileValues,
   isLocalImage,
   willLoseBadge,
+  type ProfileValues,
 } from '../lib/profileValues';
 import { useSaveProfile } from './useSaveProfile';
 
+interface EditProfileForm extends SubmittableForm<ProfileValues> {
+  isSaving: boolean;
+}
+
 /** Edit profile's form. Asks before edits or the badge would be lost. */
-export function useEditProfile() {
+export function useEditProfile(): EditProfileForm {
   const me = useMe();
   const navigation = useNavigation();
   const dialogs = useDialogs();

@@ -6,10 +6,22 @@ import { runDetached } from '../../../lib/logError';
 import { usePickImages } from '../../uploads/hooks/usePickImages';
 import { createUploadQueue } from '../../uploads/lib/uploadQueue';
 import { MAX_PHOTO_COUNT } from '../lib/profileRules';
-import { isLocalImage, moveItem } from '../lib/profileValues';
+import {
+  isLocalImage,
+  moveItem,
+  type ProfilePhoto,
+} from '../lib/profileValues';
 import { useProfileField } from './useProfileField';
 
-export function usePhotosField() {
+interface PhotosFieldControls {
+  photos: ProfilePhoto[];
+  error: string | undefined;
+  addPhotos(): Promise<void>;
+  removePhoto(index: number): void;
+  movePhoto(fromIndex: number): Promise<void>;
+}
+
+export function usePhotosField(): PhotosFieldControls {
   const dialogs = useDialogs();
   const pickImages = usePickImages();
   const queue = useService(createUploadQueue);

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { hasErrorCode } from '../../../api/ApiError';
@@ -40,7 +40,9 @@ function sendProfile(account: Account, values: ProfileValues): Promise<Me> {
 }
 
 /** Saves the profile. `form` then holds the saved values, or the refusal. */
-export function useSaveProfile(form: UseFormReturn<ProfileValues>) {
+export function useSaveProfile(
+  form: UseFormReturn<ProfileValues>,
+): UseMutationResult<Me, Error, ProfileValues> {
   const account = useAccount();
   return useMutation({
     mutationFn: (values: ProfileValues) => sendProfile(account, values),

@@ -1,14 +1,17 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 import { cursorPagination, flattenPages } from '../../../api/pagination';
-import { fetchReports } from '../../../api/reports';
+import { fetchReports, type Report } from '../../../api/reports';
 import { useAccount } from '../../../context/AccountContext';
 import { persistedQuery } from '../../../session/queryClient';
 
 export const REPORTS_KEY = ['reports'];
 
 /** `data` holds the loaded pages' reports, newest first. */
-export function useReports() {
+export function useReports(): UseInfiniteQueryResult<Report[]> {
   const { http } = useAccount();
   return useInfiniteQuery({
     ...cursorPagination,
