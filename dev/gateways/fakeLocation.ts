@@ -8,7 +8,7 @@ import type {
 import type { DeviceState, DeviceStore } from './deviceState';
 import type { Emitter } from './emitter';
 
-export const FIX_INTERVAL_MS = 5000;
+const FIX_INTERVAL_MS = 5000;
 const APPROXIMATE_ACCURACY_METERS = 3000;
 
 function hasLocationAccess({ permissions }: DeviceState): boolean {

@@ -5,4 +5,3 @@ export {
   type DeviceUpdate,
 } from './deviceState';
 export { buildLocalImage } from './fakeImagePicker';
-export { FIX_INTERVAL_MS } from './fakeLocation';

@@ -18,7 +18,7 @@ function findMailPaths(email: string): string[] {
 }
 
 /** Waits for mail to `email`, empties its mailbox and returns the newest mail. */
-export async function readMail(email: string): Promise<string> {
+async function readMail(email: string): Promise<string> {
   await expect
     .poll(() => findMailPaths(email), { message: `Mail to ${email}` })
     .not.toEqual([]);

@@ -77,7 +77,7 @@ export async function createAccount(): Promise<Account> {
 }
 
 /** Uploads the file at `path` and returns the upload's id. */
-export async function uploadImage(
+async function uploadImage(
   account: Account,
   purpose: 'photo' | 'screenshot' | 'selfie',
   path: string,

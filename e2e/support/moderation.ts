@@ -8,7 +8,7 @@ import { createModerator } from './moderators';
 import type { Phone } from './Phone';
 import { pressButton } from './safety';
 
-export const CASE_ID_PATTERN = /^[A-Z\d]{4}-[A-Z\d]{4}$/;
+const CASE_ID_PATTERN = /^[A-Z\d]{4}-[A-Z\d]{4}$/;
 export const REPORT_TEXT =
   'He keeps asking where I live after I said no, and sent insults when I stopped replying.';
 

@@ -3,7 +3,7 @@ import { REQUEST_TIMEOUT_MS, type HttpClient } from './httpClient';
 import type { Schemas } from './types';
 
 /** The system reports bytes as sent while they still wait in its buffers. */
-export const UPLOAD_RESPONSE_TIMEOUT_MS = 60_000;
+const UPLOAD_RESPONSE_TIMEOUT_MS = 60_000;
 
 interface UploadOptions {
   /** Aborting it cancels the request. A timeout aborts it too. */

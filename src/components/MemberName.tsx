@@ -6,7 +6,7 @@ import { formatNameAndAge } from '../lib/text';
 import { spacing, useTheme } from '../theme';
 import { Text, type TextProps } from './Text';
 
-export function VerifiedBadge({ size = 18 }: { size?: number }) {
+function VerifiedBadge({ size = 18 }: { size?: number }) {
   const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label="Verified" style={styles.badge}>

@@ -101,10 +101,7 @@ interface CharacterCounterProps {
   maxCharacters: number;
 }
 
-export function CharacterCounter({
-  text,
-  maxCharacters,
-}: CharacterCounterProps) {
+function CharacterCounter({ text, maxCharacters }: CharacterCounterProps) {
   const styles = useStyles();
   const count = countCharacters(text);
   return (

@@ -11,7 +11,7 @@ import { storedNotificationChannels } from './notificationSettings';
 import { createSocketFeed } from './socketFeed';
 
 /** A thread has one notification, which its newest message replaces. */
-export function getNotificationId(userId: string): string {
+function getNotificationId(userId: string): string {
   return `chat-${userId}`;
 }
 
