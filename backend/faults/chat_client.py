@@ -61,21 +61,23 @@ class ChatClient:
 
     async def fetch_history(self, after_sequence: int) -> list[dict[str, Any]]:
         """Return the messages after `after_sequence`, oldest first."""
-        conversation = await self._request("GET", f"/conversations/with/{self._peer.id}")
+        conversation = await self._send_request("GET", f"/conversations/with/{self._peer.id}")
         if conversation.get("code") == "not_found":
             return []
         path = f"/conversations/{conversation['id']}/messages"
         query = {"afterSequence": str(after_sequence)}
         messages: list[dict[str, Any]] = []
         while True:
-            page = await self._request("GET", path, params=query)
+            page = await self._send_request("GET", path, params=query)
             messages += page["results"]
             if page["nextCursor"] is None:
                 return messages[::-1]
             query["cursor"] = page["nextCursor"]
 
     async def _connect(self) -> None:
-        tokens = await self._request("POST", "/auth/refresh", json={"refresh": self.member.refresh})
+        tokens = await self._send_request(
+            "POST", "/auth/refresh", json={"refresh": self.member.refresh}
+        )
         self._access = tokens["access"]
         try:
             await self._socket.connect(
@@ -101,7 +103,7 @@ class ChatClient:
         await asyncio.sleep(ack["error"].get("retryAfterSeconds", RETRY_DELAY_SECONDS))
         return None
 
-    async def _request(self, method: str, path: str, **options: Any) -> dict[str, Any]:
+    async def _send_request(self, method: str, path: str, **options: Any) -> dict[str, Any]:
         """Retry through outages. A 401 or 403, which would sign the app out, fails the run."""
         headers = {"Authorization": f"Bearer {self._access}"}
         while True:

@@ -24,7 +24,7 @@ _ERROR_CODES: dict[type[Exception], ErrorCode] = {
 }
 
 
-def to_api_error(exception: Exception) -> ApiError | None:
+def convert_to_api_error(exception: Exception) -> ApiError | None:
     """Return the ApiError for an expected `exception`, or None for a programming error."""
     if isinstance(exception, ApiError):
         return exception
@@ -38,7 +38,7 @@ def to_api_error(exception: Exception) -> ApiError | None:
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
-    error = to_api_error(exception)
+    error = convert_to_api_error(exception)
     if error is None:
         return None
     response = Response(error.to_dict(), status=error.http_status)

@@ -3,6 +3,6 @@ import './panel.css';
 
 import { createRoot } from 'react-dom/client';
 
-import { Workbench } from './Workbench';
+import { PreviewPage } from './PreviewPage';
 
-createRoot(document.getElementById('root')!).render(<Workbench />);
+createRoot(document.getElementById('root')!).render(<PreviewPage />);

@@ -16,7 +16,7 @@ from nearish.chat.sockets.sessions import (
 )
 from nearish.chat.sockets.threads import run_in_thread
 from nearish.core.errors import ApiError, ErrorCode
-from nearish.core.exception_handlers import to_api_error
+from nearish.core.exception_handlers import convert_to_api_error
 
 logger = logging.getLogger(__name__)
 
@@ -75,7 +75,7 @@ async def handle_command(
 
 
 def _convert_exception(exception: Exception) -> ApiError:
-    if error := to_api_error(exception):
+    if error := convert_to_api_error(exception):
         return error
     logger.error("Socket handler failed", exc_info=exception)
     return ApiError(ErrorCode.SERVER_ERROR)

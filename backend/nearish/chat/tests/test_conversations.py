@@ -13,15 +13,19 @@ from nearish.core.errors import ApiError
 from nearish.discovery.tests.factories import BlockFactory
 
 
-def list_all(client, path, **query):
+def fetch_all_results(client, path, **query):
     page = client.get(path, query).json()
     if page["nextCursor"] is None:
         return page["results"]
-    return page["results"] + list_all(client, path, **{**query, "cursor": page["nextCursor"]})
+    return page["results"] + fetch_all_results(
+        client, path, **{**query, "cursor": page["nextCursor"]}
+    )
 
 
 def list_peer_ids(client, **query):
-    return [row["participant"]["userId"] for row in list_all(client, "/conversations", **query)]
+    return [
+        row["participant"]["userId"] for row in fetch_all_results(client, "/conversations", **query)
+    ]
 
 
 def get_conversation(client, peer):
@@ -96,13 +100,13 @@ def test_summary_counts_unread_messages_and_requests(user, client, peer):
 def test_history_pages_newest_first(user, client, peer):
     path = create_history(user, peer, 101)
 
-    assert [row["sequence"] for row in list_all(client, path)] == list(range(101, 0, -1))
+    assert [row["sequence"] for row in fetch_all_results(client, path)] == list(range(101, 0, -1))
 
 
 def test_catch_up_returns_only_later_messages(user, client, peer):
     path = create_history(user, peer, 60)
 
-    messages = list_all(client, path, afterSequence=5)
+    messages = fetch_all_results(client, path, afterSequence=5)
 
     assert [row["sequence"] for row in messages] == list(range(60, 5, -1))
 

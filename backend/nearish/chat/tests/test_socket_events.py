@@ -12,7 +12,7 @@ from nearish.discovery.tests.factories import BlockFactory
 from testing.servers import ServerProcess
 
 
-def get_names(events):
+def get_event_names(events):
     return [name for name, _ in events]
 
 
@@ -42,7 +42,10 @@ def test_conversation_precedes_message_on_each_socket_of_both_members(connect_so
     create_message(user, peer)
 
     for socket, member in sockets:
-        assert get_names(socket.drain_events(member)) == ["conversation:update", "message:new"]
+        assert get_event_names(socket.drain_events(member)) == [
+            "conversation:update",
+            "message:new",
+        ]
 
 
 def test_resend_after_lost_ack_stores_one_message(connect_socket, user, peer):
@@ -147,7 +150,7 @@ def test_block_removes_and_unblock_restores_conversation_for_both(connect_socket
     unblock_user(blocker=user, blocked_id=peer.id)
 
     for member, socket in sockets.items():
-        assert get_names(socket.drain_events(member)) == [
+        assert get_event_names(socket.drain_events(member)) == [
             "visibility:update",
             "conversation:remove",
             "visibility:update",

@@ -26,7 +26,7 @@ function subscribeToResize(listener: () => void): () => void {
 }
 
 /** The phone in its frame, beside the device panel. */
-export function Workbench() {
+export function PreviewPage() {
   const iframe = useRef<HTMLIFrameElement>(null);
   const [device, setDevice] = useState<FakeDevice>();
   const [screenSize, setScreenSize] = useState(SCREEN_SIZES[0]);
