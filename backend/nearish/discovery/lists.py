@@ -10,7 +10,7 @@ queryset is built once, at import.
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
-from typing import Any, NamedTuple
+from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
 from django.db.models import Count, F, Q, QuerySet, Window
@@ -32,6 +32,7 @@ PAGE_SIZE = 50
 CROWD_SIZE = 100
 _ID_COUNT = 2**128
 
+Row = TypeVar("Row", bound=tuple[Any, ...])
 MemberRow = tuple[UUID, str, date, str, str]
 _MEMBER_FIELDS = ("id", "display_name", "birth_date", "thumbnail_key", "verification_status")
 
@@ -74,7 +75,7 @@ def list_nearby_members(query: ListQuery) -> tuple[Page, int]:
         rows = list(_PRESENCE_ROWS.filter(condition)[:CROWD_SIZE])
         if len(rows) < CROWD_SIZE:
             listed_rows = [row for row in rows if row[0] not in viewer.excluded_ids]
-            return _build_page(query, listed_rows), len(listed_rows)
+            return Page(*_split_rows(query, listed_rows)), len(listed_rows)
     return _list_crowd(query, condition)
 
 
@@ -92,17 +93,20 @@ def list_city_members(query: ListQuery, city_id: int) -> Page:
         before_wrap = listed_ids.filter(pk__gt=start_id)[: PAGE_SIZE + 1]
         after_wrap = listed_ids.filter(pk__lt=viewer_id)[: PAGE_SIZE + 1]
         page_ids = before_wrap.union(after_wrap, all=True)
-    return _build_page(query, _USER_ROWS.filter(id__in=page_ids))
+    return Page(*_split_rows(query, _USER_ROWS.filter(id__in=page_ids)))
 
 
 def _list_crowd(query: ListQuery, condition: Q) -> tuple[Page, int]:
     """Count and sort in one pass over Presence, and read only the page's rows from User."""
     # The cursor rotates the order. As a filter, it would take earlier pages out of the count.
     ids_with_count = _PRESENCE_IDS_WITH_COUNT.filter(condition, _exclude_ids(query.viewer))
-    head = ids_with_count.order_by(LessThanOrEqual(F("pk"), query.start_id), "pk")[: PAGE_SIZE + 1]
-    counts_by_id = dict(head)
-    page = _build_page(query, _USER_ROWS.filter(id__any=set(counts_by_id)))
-    return page, max(counts_by_id.values(), default=0)
+    rotated = ids_with_count.order_by(LessThanOrEqual(F("pk"), query.start_id), "pk")
+    head = list(rotated[: PAGE_SIZE + 1])
+    total_count = head[0][1] if head else 0
+    # The cursor follows from the ids, so a member who hides meanwhile cannot end the list.
+    id_rows, next_cursor = _split_rows(query, head)
+    rows, _ = _split_rows(query, _USER_ROWS.filter(id__any={row[0] for row in id_rows}))
+    return Page(rows, next_cursor), total_count
 
 
 def _build_condition(query: ListQuery, **area: object) -> Q:
@@ -114,10 +118,10 @@ def _exclude_ids(viewer: Viewer) -> Q:
     return ~Q(pk__any=viewer.excluded_ids)
 
 
-def _build_page(query: ListQuery, rows: Iterable[MemberRow]) -> Page:
-    """Return, in list order, the first of the `rows` that come after the cursor."""
+def _split_rows(query: ListQuery, rows: Iterable[Row]) -> tuple[list[Row], str | None]:
+    """Return the page of `rows` after the cursor, and the next cursor; a row starts with its id."""
     origin = query.viewer.id.int
     start_offset = (query.start_id.int - origin) % _ID_COUNT
     rows_by_offset = {(row[0].int - origin) % _ID_COUNT: row for row in rows}
     remaining = [rows_by_offset[key] for key in sorted(rows_by_offset) if key > start_offset]
-    return Page(*split_page(remaining, PAGE_SIZE, lambda row: (row[0],)))
+    return split_page(remaining, PAGE_SIZE, lambda row: (row[0],))

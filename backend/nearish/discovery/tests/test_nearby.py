@@ -5,7 +5,7 @@ import time_machine
 from hypothesis import HealthCheck, assume, given, settings
 from hypothesis import strategies as st
 
-from nearish.accounts.models import VerificationStatus
+from nearish.accounts.models import User, VerificationStatus
 from nearish.accounts.tests.factories import UserFactory
 from nearish.cities.geometry import Position
 from nearish.discovery.grid import get_cell_id
@@ -74,6 +74,16 @@ def test_every_page_counts_only_listed_members(client, user, viewer_presence, li
 
     assert {page["totalCount"] for page in pages} == {listed_count}
     assert sum(len(page["results"]) for page in pages) == listed_count
+
+
+def test_member_who_hides_during_a_request_does_not_end_a_crowd(client, viewer_presence):
+    PresenceFactory.create_batch(110)
+    # Bypassing the signal leaves the state that a request sees between its two queries.
+    User.objects.filter(id=list_ids(client.get("/nearby"))[0]).update(hidden=True)
+
+    pages = list_pages(client, "/nearby")
+
+    assert [len(page["results"]) for page in pages] == [49, 50, 10]
 
 
 def test_a_crowd_takes_four_queries(client, viewer_presence, django_assert_num_queries):
