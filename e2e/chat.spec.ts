@@ -1,11 +1,4 @@
-import {
-  expect,
-  findRows,
-  sendMessage,
-  test,
-  type Member,
-  type Phone,
-} from './support';
+import { expect, findRows, sendMessage, test, type Member } from './support';
 import {
   getBubble,
   getChatRow,
@@ -15,13 +8,10 @@ import {
   startConversation,
   typeAndSend,
 } from './support/chat';
+import { getButton } from './support/signUp';
 
 /** The line with the time and ticks, below a bubble. */
 const STATUS_HEIGHT = 24;
-
-function getButton({ page }: Phone, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** An active conversation that ends with "Message 1" to "Message `count`" from `peer`. */
 async function createHistory(member: Member, peer: Member, count: number) {
@@ -47,7 +37,7 @@ test('acceptance check 4: request limit', async ({
   await expect(getMessageInput(anaPhone)).not.toBeEditable();
 
   await openChat(brunoPhone, 'Ana');
-  await getButton(brunoPhone, 'Reply').click();
+  await getButton(brunoPhone.page, 'Reply').click();
   await typeAndSend(brunoPhone, 'Hello Ana');
   await expect(getBubble(anaPhone, 'Hello Ana')).toBeVisible();
   await typeAndSend(anaPhone, 'Coffee?');
@@ -72,7 +62,7 @@ test('acceptance check 5: ignored request', async ({
   const { data: listBefore } = await ana.api.get('/conversations');
 
   await openChat(brunoPhone, 'Ana');
-  await getButton(brunoPhone, 'Ignore').click();
+  await getButton(brunoPhone.page, 'Ignore').click();
 
   await expect(brunoPhone.page.getByText('Say hello to someone')).toBeVisible();
   await expect(getChatRow(brunoPhone, 'Ana')).toBeHidden();
@@ -221,7 +211,7 @@ test('keeps the newest message above the composer', async ({
 
   await getBubble(phone, longBody).hover();
   await phone.page.mouse.wheel(0, -900);
-  await expect(getButton(phone, 'Go to the latest message')).toBeVisible();
+  await expect(getButton(phone.page, 'Go to the latest message')).toBeVisible();
   await phone.updateDevice({ isOnline: false });
   await typeAndSend(phone, 'Sent from above');
   await expectAboveComposer('Sent from above');
@@ -268,7 +258,7 @@ test('opens the thread of a pressed notification', async ({
   await phone.page.getByRole('button', { name: 'Notification' }).click();
 
   await expect(getBubble(phone, 'Hello Ana')).toBeVisible();
-  await expect(getButton(phone, 'Reply')).toBeVisible();
+  await expect(getButton(phone.page, 'Reply')).toBeVisible();
 });
 
 test('shows another account on the same phone nothing of the first', async ({
@@ -285,10 +275,10 @@ test('shows another account on the same phone nothing of the first', async ({
   await phone.updateDevice({ isOnline: false });
   await typeAndSend(phone, 'Unsent secret');
   await getMessageInput(phone).fill('Draft secret');
-  await getButton(phone, 'Back').click();
+  await getButton(phone.page, 'Back').click();
 
   await phone.openTab('Profile');
-  await getButton(phone, 'Sign out').click();
+  await getButton(phone.page, 'Sign out').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Sign out/ })
@@ -297,7 +287,7 @@ test('shows another account on the same phone nothing of the first', async ({
   await phone.updateDevice({ isOnline: true });
   await page.getByLabel('Email').fill(camila.email);
   await page.getByLabel('Password', { exact: true }).fill(camila.password);
-  await getButton(phone, 'Sign in').click();
+  await getButton(phone.page, 'Sign in').click();
 
   await phone.openTab('Chats');
   await expect(page.getByText('Say hello to someone')).toBeVisible();
