@@ -40,6 +40,7 @@ export function FloatingTabBar({
   const { haptics } = useGateways();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const unreadCount = useUnreadCount();
+  const bottomMargin = Math.max(insets.bottom, spacing.sm);
   const activeName = state.routeNames[state.index];
 
   function handlePress(name: string, key: string): void {
@@ -57,18 +58,13 @@ export function FloatingTabBar({
         color={colors.background}
         topOpacity={0}
         bottomOpacity={1}
-        style={styles.fade}
+        style={[styles.fade, { bottom: bottomMargin }]}
       />
+      <View style={[styles.bottomMask, { height: bottomMargin }]} />
       {activeName !== 'Safety' && (
         <ActiveShareStrip onPress={() => navigation.navigate('Safety')} />
       )}
-      <View
-        role="tablist"
-        style={[
-          styles.bar,
-          { marginBottom: Math.max(insets.bottom, spacing.sm) },
-        ]}
-      >
+      <View role="tablist" style={[styles.bar, { marginBottom: bottomMargin }]}>
         {state.routes.map(({ key, name }) => (
           <TabButton
             key={key}
@@ -133,7 +129,14 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  fade: { bottom: 0, height: 68 },
+  fade: { height: 68 },
+  bottomMask: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     flexDirection: 'row',
     minHeight: 68,

@@ -71,7 +71,7 @@ export function AddressBookList({
               title={entry.name}
               subtitle={entry.phoneNumbers
                 .map(({ number }) => number)
-                .join(' · ')}
+                .join('\n')}
               onPress={() => onSelect(entry)}
             />
           )}
