@@ -54,7 +54,7 @@ def search_cities(query: str) -> list[City]:
 
     Each part after a comma narrows by state or country, and is ignored if it matches none.
     """
-    name, *regions = (part.strip() for part in _normalize(query).split(","))
+    name, *regions = (part.strip() for part in _normalize_name(query).split(","))
     cities = _match_name(name) or _match_name_and_region(name)
     for region in filter(None, regions):
         cities = _match_region(cities, region) or cities
@@ -70,7 +70,9 @@ def build_search_index() -> SearchIndex:
     for row in read_rows():
         rank = ranks_by_id[int(row["geonameid"])]
         primary_names = {*_list_spellings(row["name"]), *_list_spellings(row["ascii_name"])}
-        alternate_names = {name.strip() for name in _normalize(row["alternate_names"]).split(",")}
+        alternate_names = {
+            name.strip() for name in _normalize_name(row["alternate_names"]).split(",")
+        }
         primary_pairs += ((name, rank) for name in primary_names)
         alternate_pairs += ((name, rank) for name in alternate_names - primary_names)
     return SearchIndex(
@@ -78,13 +80,13 @@ def build_search_index() -> SearchIndex:
     )
 
 
-def _normalize(text: str) -> str:
+def _normalize_name(text: str) -> str:
     return _SEPARATORS.sub(" ", _APOSTROPHES.sub("", fold_text(text))).strip()
 
 
 def _list_spellings(name: str) -> tuple[str, str]:
     """Return `name` with "saint" and with "st"; folding the query instead would lose "sain"."""
-    normalized = _normalize(name)
+    normalized = _normalize_name(name)
     return _SAINT.sub(r"saint\1", normalized), _SAINT.sub(r"st\1", normalized)
 
 
@@ -120,4 +122,4 @@ def _join_region_names(state: str | None, country_code: str) -> str:
     country = pycountry.countries.get(alpha_2=country_code)
     country_names = (getattr(country, field, "") for field in ("name", "common_name", "alpha_3"))
     names = (state or "", _COUNTRY_ALIASES.get(country_code, ""), *country_names)
-    return " " + _normalize(" ".join(names))
+    return " " + _normalize_name(" ".join(names))

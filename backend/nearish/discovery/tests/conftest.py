@@ -16,6 +16,6 @@ def list_path(request, viewer_presence):
 
 
 @pytest.fixture
-def neighbour(db):
+def nearby_member(db):
     """A visible member 100 m from ORIGIN."""
     return PresenceFactory(distance_meters=100).user

@@ -27,28 +27,30 @@ def post_block(client, user_id):
     return client.post("/blocks", {"userId": str(user_id)})
 
 
-def test_block_is_listed_with_the_members_name(client, neighbour):
-    response = post_block(client, neighbour.id)
+def test_block_is_listed_with_the_members_name(client, nearby_member):
+    response = post_block(client, nearby_member.id)
 
     assert response.status_code == 201
-    assert response.json()["displayName"] == neighbour.display_name
+    assert response.json()["displayName"] == nearby_member.display_name
     assert client.get("/blocks").json()["results"] == [response.json()]
 
 
-def test_block_is_idempotent(client, neighbour):
-    assert post_block(client, neighbour.id).json() == post_block(client, neighbour.id).json()
+def test_block_is_idempotent(client, nearby_member):
+    assert (
+        post_block(client, nearby_member.id).json() == post_block(client, nearby_member.id).json()
+    )
 
 
 def test_cannot_block_oneself(client, user):
     assert post_block(client, user.id).json()["fields"] == {"userId": "invalid"}
 
 
-def test_can_block_a_member_who_blocked_first(client, user, neighbour):
-    BlockFactory(blocker=neighbour, blocked=user)
+def test_can_block_a_member_who_blocked_first(client, user, nearby_member):
+    BlockFactory(blocker=nearby_member, blocked=user)
 
-    post_block(client, neighbour.id)
+    post_block(client, nearby_member.id)
 
-    assert list_ids(client.get("/blocks")) == [str(neighbour.id)]
+    assert list_ids(client.get("/blocks")) == [str(nearby_member.id)]
 
 
 def test_blocking_an_unavailable_member_reveals_nothing(client, user):
@@ -64,14 +66,14 @@ def test_blocking_an_unavailable_member_reveals_nothing(client, user):
     assert {(item.status_code, item.json()["displayName"]) for item in responses} == {(201, None)}
 
 
-def test_list_shows_no_later_change(client, neighbour):
-    post_block(client, neighbour.id)
+def test_list_shows_no_later_change(client, nearby_member):
+    post_block(client, nearby_member.id)
     expected_content = client.get("/blocks").content
 
-    save_fields(neighbour, display_name="Renamed", hidden=True)
+    save_fields(nearby_member, display_name="Renamed", hidden=True)
     assert client.get("/blocks").content == expected_content
 
-    neighbour.delete()
+    nearby_member.delete()
     assert client.get("/blocks").content == expected_content
 
 
@@ -89,37 +91,37 @@ def test_list_pages_through_equal_timestamps(client, user):
     assert ids == sorted(str(block.blocked_id) for block in blocks)
 
 
-def test_unblock_restores_the_member(client, list_path, neighbour):
-    post_block(client, neighbour.id)
+def test_unblock_restores_the_member(client, list_path, nearby_member):
+    post_block(client, nearby_member.id)
 
-    assert client.delete(f"/blocks/{neighbour.id}").status_code == 204
-    assert list_ids(client.get(list_path)) == [str(neighbour.id)]
+    assert client.delete(f"/blocks/{nearby_member.id}").status_code == 204
+    assert list_ids(client.get(list_path)) == [str(nearby_member.id)]
 
 
-def test_unblock_keeps_the_other_members_block(client, user, neighbour):
-    opposite_block = BlockFactory(blocker=neighbour, blocked=user)
+def test_unblock_keeps_the_other_members_block(client, user, nearby_member):
+    opposite_block = BlockFactory(blocker=nearby_member, blocked=user)
 
-    assert client.delete(f"/blocks/{neighbour.id}").status_code == 204
+    assert client.delete(f"/blocks/{nearby_member.id}").status_code == 204
     assert list(Block.objects.all()) == [opposite_block]
 
 
 def test_signal_follows_each_change_and_hides_who_blocked(
-    client, user, neighbour, signalled_user_ids, django_capture_on_commit_callbacks
+    client, user, nearby_member, signalled_user_ids, django_capture_on_commit_callbacks
 ):
     with django_capture_on_commit_callbacks(execute=True):
-        post_block(client, neighbour.id)
-        post_block(client, neighbour.id)
-        client.delete(f"/blocks/{neighbour.id}")
-        client.delete(f"/blocks/{neighbour.id}")
+        post_block(client, nearby_member.id)
+        post_block(client, nearby_member.id)
+        client.delete(f"/blocks/{nearby_member.id}")
+        client.delete(f"/blocks/{nearby_member.id}")
         assert signalled_user_ids == []
 
-    assert signalled_user_ids == [tuple(sorted((user.id, neighbour.id)))] * 2
+    assert signalled_user_ids == [tuple(sorted((user.id, nearby_member.id)))] * 2
 
 
-def test_export_holds_only_the_members_own_blocks(client, user, neighbour):
-    BlockFactory(blocker=user, blocked=neighbour)
+def test_export_holds_only_the_members_own_blocks(client, user, nearby_member):
+    BlockFactory(blocker=user, blocked=nearby_member)
     BlockFactory(blocked=user)
 
     blocks = client.get("/me/export").json()["blocks"]
 
-    assert [block["userId"] for block in blocks] == [str(neighbour.id)]
+    assert [block["userId"] for block in blocks] == [str(nearby_member.id)]

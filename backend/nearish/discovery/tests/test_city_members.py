@@ -5,8 +5,8 @@ from nearish.discovery.tests.factories import PresenceFactory
 from nearish.discovery.tests.helpers import CITY_MEMBERS_PATH, list_ids
 
 
-def test_viewer_needs_no_presence(client, neighbour):
-    assert list_ids(client.get(CITY_MEMBERS_PATH)) == [str(neighbour.id)]
+def test_viewer_needs_no_presence(client, nearby_member):
+    assert list_ids(client.get(CITY_MEMBERS_PATH)) == [str(nearby_member.id)]
 
 
 def test_keeps_cities_of_the_same_name_apart(client):
@@ -17,8 +17,8 @@ def test_keeps_cities_of_the_same_name_apart(client):
     assert list_ids(client.get("/city/4975802/members")) == [str(in_maine.user_id)]
 
 
-def test_excludes_a_member_who_left_the_city(client, neighbour):
-    PresenceFactory(user=neighbour, position=Position(30, -40))
+def test_excludes_a_member_who_left_the_city(client, nearby_member):
+    PresenceFactory(user=nearby_member, position=Position(30, -40))
 
     assert list_ids(client.get(CITY_MEMBERS_PATH)) == []
 

@@ -31,7 +31,7 @@ def test_verified_keeps_verified_members_only(client, list_path):
     assert list_ids(client.get(list_path, {"verified": "true"})) == [str(verified.user_id)]
 
 
-def test_verified_false_is_no_filter(client, list_path, neighbour):
+def test_verified_false_is_no_filter(client, list_path, nearby_member):
     PresenceFactory(user__verification_status=VerificationStatus.VERIFIED)
 
     assert len(list_ids(client.get(list_path, {"verified": "false"}))) == 2

@@ -22,33 +22,33 @@ def test_stores_only_the_cell_centre(client):
     assert (presence.lat, presence.lon) == get_cell_centre(get_cell_id(ORIGIN))
 
 
-def test_member_inside_is_not_listed(client, create_client, list_path, neighbour):
-    put_presence(create_client(neighbour), ORIGIN, insideGeofence=True)
+def test_member_inside_is_not_listed(client, create_client, list_path, nearby_member):
+    put_presence(create_client(nearby_member), ORIGIN, insideGeofence=True)
 
     assert list_ids(client.get(list_path)) == []
 
 
-def test_member_inside_can_browse(client, list_path, neighbour):
+def test_member_inside_can_browse(client, list_path, nearby_member):
     put_presence(client, ORIGIN, insideGeofence=True)
 
-    assert list_ids(client.get(list_path)) == [str(neighbour.id)]
+    assert list_ids(client.get(list_path)) == [str(nearby_member.id)]
 
 
-def test_member_is_listed_again_outside(client, create_client, list_path, neighbour):
-    neighbour_client = create_client(neighbour)
+def test_member_is_listed_again_outside(client, create_client, list_path, nearby_member):
+    neighbour_client = create_client(nearby_member)
     put_presence(neighbour_client, ORIGIN, insideGeofence=True)
 
     put_presence(neighbour_client, ORIGIN)
 
-    assert list_ids(client.get(list_path)) == [str(neighbour.id)]
+    assert list_ids(client.get(list_path)) == [str(nearby_member.id)]
 
 
-def test_profile_does_not_reveal_that_the_member_is_inside(client, create_client, neighbour):
-    expected_content = client.get(f"/users/{neighbour.id}").content
+def test_profile_does_not_reveal_that_the_member_is_inside(client, create_client, nearby_member):
+    expected_content = client.get(f"/users/{nearby_member.id}").content
 
-    put_presence(create_client(neighbour), ORIGIN, insideGeofence=True)
+    put_presence(create_client(nearby_member), ORIGIN, insideGeofence=True)
 
-    assert client.get(f"/users/{neighbour.id}").content == expected_content
+    assert client.get(f"/users/{nearby_member.id}").content == expected_content
 
 
 def test_report_from_inside_records_geofence_use_until_cleared(client):
@@ -60,15 +60,15 @@ def test_report_from_inside_records_geofence_use_until_cleared(client):
 
 @pytest.mark.parametrize("uses_geofences", [True, False])
 def test_new_phone_is_listed_only_without_geofences(
-    client, create_client, anonymous_client, list_path, neighbour, uses_geofences
+    client, create_client, anonymous_client, list_path, nearby_member, uses_geofences
 ):
-    old_phone = create_client(neighbour)
+    old_phone = create_client(nearby_member)
     old_phone.put("/me/geofences", {"usesGeofences": True})
     old_phone.put("/me/geofences", {"usesGeofences": uses_geofences})
 
-    put_presence(sign_in(anonymous_client, neighbour), ORIGIN)
+    put_presence(sign_in(anonymous_client, nearby_member), ORIGIN)
 
-    assert list_ids(client.get(list_path)) == ([] if uses_geofences else [str(neighbour.id)])
+    assert list_ids(client.get(list_path)) == ([] if uses_geofences else [str(nearby_member.id)])
 
 
 @pytest.mark.parametrize(
@@ -76,14 +76,14 @@ def test_new_phone_is_listed_only_without_geofences(
     [(True, False, False), (True, True, True), (False, False, True)],
 )
 def test_phone_that_lacks_the_geofences_is_not_listed(
-    client, create_client, list_path, neighbour, uses_geofences, has_geofences, is_listed
+    client, create_client, list_path, nearby_member, uses_geofences, has_geofences, is_listed
 ):
-    second_phone = create_client(neighbour)
-    create_client(neighbour).put("/me/geofences", {"usesGeofences": uses_geofences})
+    second_phone = create_client(nearby_member)
+    create_client(nearby_member).put("/me/geofences", {"usesGeofences": uses_geofences})
 
     put_presence(second_phone, ORIGIN, hasGeofences=has_geofences)
 
-    assert list_ids(client.get(list_path)) == ([str(neighbour.id)] if is_listed else [])
+    assert list_ids(client.get(list_path)) == ([str(nearby_member.id)] if is_listed else [])
 
 
 @pytest.mark.parametrize(

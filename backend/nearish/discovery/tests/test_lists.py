@@ -14,11 +14,11 @@ def create_crowd(size):
     return [PresenceFactory(user__id=uuid.UUID(int=index * 2 + 2)).user for index in range(size)]
 
 
-def test_lists_a_member_but_not_the_viewer(client, list_path, neighbour):
-    assert list_ids(client.get(list_path)) == [str(neighbour.id)]
+def test_lists_a_member_but_not_the_viewer(client, list_path, nearby_member):
+    assert list_ids(client.get(list_path)) == [str(nearby_member.id)]
 
 
-def test_entry_has_no_position_or_distance(client, list_path, neighbour):
+def test_entry_has_no_position_or_distance(client, list_path, nearby_member):
     [entry] = client.get(list_path).json()["results"]
 
     assert set(entry) == {"userId", "displayName", "age", "thumbUrl", "verified", "bucket"}
@@ -36,14 +36,14 @@ def test_entry_has_no_position_or_distance(client, list_path, neighbour):
     ],
     ids=str,
 )
-def test_excludes_an_undiscoverable_member(client, list_path, neighbour, change):
-    save_fields(neighbour, **change)
+def test_excludes_an_undiscoverable_member(client, list_path, nearby_member, change):
+    save_fields(nearby_member, **change)
 
     assert list_ids(client.get(list_path)) == []
 
 
-def test_excludes_a_member_hidden_without_the_save_signal(client, list_path, neighbour):
-    User.objects.filter(id=neighbour.id).update(hidden=True)
+def test_excludes_a_member_hidden_without_the_save_signal(client, list_path, nearby_member):
+    User.objects.filter(id=nearby_member.id).update(hidden=True)
 
     assert list_ids(client.get(list_path)) == []
 
@@ -56,15 +56,17 @@ def test_lists_a_member_as_soon_as_hidden_is_off(client, create_client, list_pat
     assert list_ids(client.get(list_path)) == [str(member.id)]
 
 
-def test_hidden_viewer_can_browse(client, user, list_path, neighbour):
+def test_hidden_viewer_can_browse(client, user, list_path, nearby_member):
     save_fields(user, hidden=True)
 
-    assert list_ids(client.get(list_path)) == [str(neighbour.id)]
+    assert list_ids(client.get(list_path)) == [str(nearby_member.id)]
 
 
 @pytest.mark.parametrize("viewer_blocks", [True, False])
-def test_excludes_a_block_in_either_direction(client, user, list_path, neighbour, viewer_blocks):
-    blocker, blocked = (user, neighbour) if viewer_blocks else (neighbour, user)
+def test_excludes_a_block_in_either_direction(
+    client, user, list_path, nearby_member, viewer_blocks
+):
+    blocker, blocked = (user, nearby_member) if viewer_blocks else (nearby_member, user)
     BlockFactory(blocker=blocker, blocked=blocked)
 
     assert list_ids(client.get(list_path)) == []
@@ -72,7 +74,7 @@ def test_excludes_a_block_in_either_direction(client, user, list_path, neighbour
 
 @pytest.mark.parametrize(("seconds", "expected_count"), [(590, 1), (601, 0)])
 def test_presence_counts_for_ten_minutes(
-    client, user, list_path, neighbour, seconds, expected_count
+    client, user, list_path, nearby_member, seconds, expected_count
 ):
     with travel_forward(seconds=seconds):
         PresenceFactory(user=user)

@@ -62,12 +62,12 @@ def test_unavailable_member_looks_unknown(client, fields):
 
 
 @pytest.mark.parametrize("viewer_blocks", [True, False])
-def test_block_overrides_a_conversation(client, user, neighbour, viewer_blocks):
-    start_conversation(user, neighbour)
-    blocker, blocked = (user, neighbour) if viewer_blocks else (neighbour, user)
+def test_block_overrides_a_conversation(client, user, nearby_member, viewer_blocks):
+    start_conversation(user, nearby_member)
+    blocker, blocked = (user, nearby_member) if viewer_blocks else (nearby_member, user)
     BlockFactory(blocker=blocker, blocked=blocked)
 
-    assert_same_as_unknown(client, neighbour)
+    assert_same_as_unknown(client, nearby_member)
 
 
 def test_hidden_member_opens_for_a_conversation_partner(client, user):
@@ -77,10 +77,10 @@ def test_hidden_member_opens_for_a_conversation_partner(client, user):
     assert client.get(f"/users/{member.id}").status_code == 200
 
 
-def test_conversation_with_a_third_member_opens_nothing(client, user, neighbour):
+def test_conversation_with_a_third_member_opens_nothing(client, user, nearby_member):
     member = UserFactory(hidden=True)
-    start_conversation(member, neighbour)
-    start_conversation(user, neighbour)
+    start_conversation(member, nearby_member)
+    start_conversation(user, nearby_member)
 
     assert_same_as_unknown(client, member)
 
