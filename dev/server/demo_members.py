@@ -16,7 +16,7 @@ from nearish.discovery.services import update_presence
 
 # A member whose phone is open reports every minute, and keeps that position.
 REFRESH_AGE = timedelta(minutes=3)
-# The golden angle spreads successive members evenly around their city's centre.
+# The golden angle spreads successive members evenly around their city's center.
 BEARING_STEP_RADIANS = 2.4
 
 

@@ -16,7 +16,7 @@ class Position(NamedTuple):
 
 
 def convert_to_vector(position: Position) -> Vector:
-    """Return Earth-centred coordinates in metres, which have no antimeridian or pole case."""
+    """Return Earth-centered coordinates in metres, which have no antimeridian or pole case."""
     lat, lon = radians(position.lat), radians(position.lon)
     axis_distance = EARTH_RADIUS_METERS * cos(lat)
     return axis_distance * cos(lon), axis_distance * sin(lon), EARTH_RADIUS_METERS * sin(lat)

@@ -2,10 +2,10 @@
 
 With an exact 300 m test, someone who fakes their own position can find its edge from three sides
 and locate a member to a few metres. So the Earth is divided into fixed cells, and everything that
-another member can observe depends on a cell's centre alone.
+another member can observe depends on a cell's center alone.
 
-Rows are bands of latitude about 65 m high, centred from pole to pole. Each row is divided into as
-many columns as make them at most 65 m wide. A centre is under 50 m from every point of its cell.
+Rows are bands of latitude about 65 m high, centered from pole to pole. Each row is divided into as
+many columns as make them at most 65 m wide. A center is under 50 m from every point of its cell.
 """
 
 from math import asin, ceil, cos, degrees, floor, pi, radians, sin, sqrt
@@ -26,13 +26,13 @@ def get_cell_id(position: Position) -> int:
     return row * _ROW_STRIDE + floor((position.lon + 180) / 360 * column_count) % column_count
 
 
-def get_cell_centre(cell_id: int) -> Position:
+def get_cell_center(cell_id: int) -> Position:
     row, column = divmod(cell_id, _ROW_STRIDE)
     return Position(_get_row_latitude(row), (column + 0.5) / _count_columns(row) * 360 - 180)
 
 
 def find_cells_within(origin: Position, radius_meters: float) -> set[int]:
-    """Return the ids of the cells whose centre is within a haversine distance of `origin`."""
+    """Return the ids of the cells whose center is within a haversine distance of `origin`."""
     radius = radius_meters / EARTH_RADIUS_METERS
     first_row = _get_row(max(origin.lat - degrees(radius), -90))
     last_row = _get_row(min(origin.lat + degrees(radius), 90))

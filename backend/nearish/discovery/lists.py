@@ -65,7 +65,7 @@ class Page(NamedTuple):
 
 
 def list_nearby_members(query: ListQuery) -> tuple[Page, int]:
-    """Return a page of the members whose cell centre is in range, and their total count."""
+    """Return a page of the members whose cell center is in range, and their total count."""
     viewer = query.viewer
     if viewer.position is None:
         raise ApiError(ErrorCode.PRESENCE_REQUIRED)

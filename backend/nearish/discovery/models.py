@@ -18,11 +18,11 @@ class Presence(models.Model):
     """A member's last position. No response to another member holds any of these values."""
 
     user = models.OneToOneField(User, on_delete=models.CASCADE, primary_key=True)
-    # Read only as the origin of the member's own search. Inside a geofence, the cell's centre.
+    # Read only as the origin of the member's own search. Inside a geofence, the cell's center.
     lat = models.FloatField()
     lon = models.FloatField()
     geohash7 = models.CharField(max_length=7)
-    # Other members' lists match on these two, which follow from the cell's centre alone. Both are
+    # Other members' lists match on these two, which follow from the cell's center alone. Both are
     # null inside a geofence, so that no list can match.
     cell_id = models.BigIntegerField(null=True)
     city_id = models.IntegerField(null=True)

@@ -12,7 +12,7 @@ from nearish.cities.geometry import Position
 from nearish.cities.reverse_lookup import find_city
 from nearish.cities.table import City
 from nearish.core.errors import FieldError, FieldErrorCode
-from nearish.discovery.grid import get_cell_centre, get_cell_id
+from nearish.discovery.grid import get_cell_center, get_cell_id
 from nearish.discovery.models import Block, Presence
 from nearish.discovery.signals import block_changed
 from nearish.discovery.visibility import DISCOVERABLE, select_visible_users
@@ -23,13 +23,13 @@ def update_presence(
 ) -> City | None:
     """Store the position of `user`, and return the city of its cell."""
     cell_id = get_cell_id(position)
-    centre = get_cell_centre(cell_id)
-    city = find_city(centre)
-    stored_position = centre if inside_geofence else position
+    center = get_cell_center(cell_id)
+    city = find_city(center)
+    stored_position = center if inside_geofence else position
     values = {
         "lat": stored_position.lat,
         "lon": stored_position.lon,
-        "geohash7": pygeohash.encode(centre.lat, centre.lon, precision=7),
+        "geohash7": pygeohash.encode(center.lat, center.lon, precision=7),
         "cell_id": None if inside_geofence else cell_id,
         "city_id": None if inside_geofence or city is None else city.id,
         "updated_at": timezone.now(),

@@ -97,7 +97,7 @@ def build_maps_url(fix: ShareFix, user_agent: str) -> str:
 
 
 def build_map(fix: ShareFix) -> dict[str, Any]:
-    """Describe a Mapbox static image centred on `fix`, zoomed out until its accuracy fits.
+    """Describe a Mapbox static image centered on `fix`, zoomed out until its accuracy fits.
 
     An image needs no JavaScript, and runs no third-party code beside the token.
     """

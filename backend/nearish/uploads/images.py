@@ -48,7 +48,7 @@ def reencode_image(file: IO[bytes], *, max_size: Size) -> EncodedImage:
         raise ApiError(ErrorCode.IMAGE_UNSUPPORTED) from error
 
     thumbnail_side = min(THUMBNAIL_SIDE, *image.size)
-    # Faces are usually above the centre of a portrait.
+    # Faces are usually above the center of a portrait.
     thumbnail = ImageOps.fit(image, (thumbnail_side, thumbnail_side), centering=(0.5, 0.35))
     return EncodedImage(_encode_jpeg(image), _encode_jpeg(thumbnail))
 

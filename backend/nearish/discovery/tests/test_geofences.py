@@ -1,7 +1,7 @@
 import pytest
 
 from nearish.accounts.tests.factories import PASSWORD
-from nearish.discovery.grid import get_cell_centre, get_cell_id
+from nearish.discovery.grid import get_cell_center, get_cell_id
 from nearish.discovery.models import Presence
 from nearish.discovery.tests.factories import ORIGIN
 from nearish.discovery.tests.helpers import list_ids, put_presence
@@ -13,13 +13,13 @@ def sign_in(anonymous_client, user):
     return anonymous_client
 
 
-def test_stores_only_the_cell_centre(client):
+def test_stores_only_the_cell_center(client):
     put_presence(client, ORIGIN)
 
     put_presence(client, ORIGIN, insideGeofence=True)
 
     presence = Presence.objects.get()
-    assert (presence.lat, presence.lon) == get_cell_centre(get_cell_id(ORIGIN))
+    assert (presence.lat, presence.lon) == get_cell_center(get_cell_id(ORIGIN))
 
 
 def test_member_inside_is_not_listed(client, create_client, list_path, nearby_member):

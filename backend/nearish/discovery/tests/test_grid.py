@@ -4,7 +4,7 @@ from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
 from nearish.cities.geometry import EARTH_RADIUS_METERS, Position
-from nearish.discovery.grid import find_cells_within, get_cell_centre, get_cell_id
+from nearish.discovery.grid import find_cells_within, get_cell_center, get_cell_id
 from nearish.discovery.tests.geometry import measure_haversine, offset_position
 
 # Uniform values alone would almost never land within 350 m of a pole or of the antimeridian.
@@ -23,16 +23,16 @@ def is_in_range(viewer, member):
 
 @many_examples
 @given(positions)
-def test_centre_is_under_50_meters_away(position):
-    assert measure_haversine(position, get_cell_centre(get_cell_id(position))) < 50
+def test_center_is_under_50_meters_away(position):
+    assert measure_haversine(position, get_cell_center(get_cell_id(position))) < 50
 
 
 @many_examples
 @given(positions)
-def test_centre_lies_in_its_own_cell(position):
+def test_center_lies_in_its_own_cell(position):
     cell_id = get_cell_id(position)
 
-    assert get_cell_id(get_cell_centre(cell_id)) == cell_id
+    assert get_cell_id(get_cell_center(cell_id)) == cell_id
 
 
 @many_examples
@@ -50,26 +50,26 @@ def test_350_meters_is_never_in_range(viewer, distance, bearing):
 
 @many_examples
 @given(positions, st.floats(250, 350), bearings)
-def test_range_is_the_haversine_distance_to_the_centre(viewer, distance, bearing):
+def test_range_is_the_haversine_distance_to_the_center(viewer, distance, bearing):
     member = offset_position(viewer, distance, bearing)
-    centre_distance = measure_haversine(viewer, get_cell_centre(get_cell_id(member)))
+    center_distance = measure_haversine(viewer, get_cell_center(get_cell_id(member)))
 
-    assert is_in_range(viewer, member) == (centre_distance <= 300)
+    assert is_in_range(viewer, member) == (center_distance <= 300)
 
 
 @many_examples
 @given(nonpolar_positions)
 def test_cell_is_60_to_70_meters_a_side(position):
     cell_id = get_cell_id(position)
-    centre = get_cell_centre(cell_id)
+    center = get_cell_center(cell_id)
 
     def list_cells_at(distance):
         step = degrees(distance / EARTH_RADIUS_METERS)
         return [
-            get_cell_id(Position(centre.lat + step, centre.lon)),
-            get_cell_id(Position(centre.lat - step, centre.lon)),
-            get_cell_id(offset_position(centre, distance, 90)),
-            get_cell_id(offset_position(centre, distance, 270)),
+            get_cell_id(Position(center.lat + step, center.lon)),
+            get_cell_id(Position(center.lat - step, center.lon)),
+            get_cell_id(offset_position(center, distance, 90)),
+            get_cell_id(offset_position(center, distance, 270)),
         ]
 
     assert list_cells_at(30) == [cell_id] * 4

@@ -10,7 +10,7 @@ from nearish.accounts.signals import account_deactivated
 from nearish.accounts.tests.factories import PASSWORD, SessionFactory, UserFactory
 from nearish.accounts.tokens import issue_tokens
 from nearish.cities.geometry import Position
-from nearish.discovery.grid import get_cell_centre, get_cell_id
+from nearish.discovery.grid import get_cell_center, get_cell_id
 from nearish.discovery.models import Presence
 from nearish.discovery.services import update_presence
 from nearish.discovery.tasks import delete_expired_presences
@@ -34,11 +34,11 @@ def test_returns_no_city_far_from_any(client, position):
     assert put_presence(client, position).json() == {"city": None}
 
 
-def test_geohash_is_that_of_the_cell_centre(client):
+def test_geohash_is_that_of_the_cell_center(client):
     put_presence(client, ORIGIN)
 
-    centre = get_cell_centre(get_cell_id(ORIGIN))
-    assert Presence.objects.get().geohash7 == pygeohash.encode(*centre, precision=7)
+    center = get_cell_center(get_cell_id(ORIGIN))
+    assert Presence.objects.get().geohash7 == pygeohash.encode(*center, precision=7)
 
 
 @pytest.mark.parametrize(

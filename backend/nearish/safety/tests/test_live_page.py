@@ -113,7 +113,7 @@ def test_maps_link_suits_phone(share, user_agent, expected_url):
     assert expected_url in share.get_page(user_agent=user_agent)
 
 
-def test_mapbox_token_adds_map_centred_on_fix(share, settings):
+def test_mapbox_token_adds_map_centered_on_fix(share, settings):
     settings.MAPBOX_ACCESS_TOKEN = "pk.test"
     share.put_fix()
 
