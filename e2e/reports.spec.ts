@@ -17,7 +17,6 @@ import {
   REPORT_TEXT,
   submitReport,
 } from './support/moderation';
-import { pressButton } from './support/safety';
 
 const SCREENSHOT_PATHS = [getPortraitPath('Ana', 1), getPortraitPath('Ana', 2)];
 
@@ -59,12 +58,12 @@ test('a ban signs the reported sender out and removes them from the reporter’s
   await expect(getPin(reporterPhone.page, 'Bruno')).toBeVisible();
   await expect(getPin(senderPhone.page, 'Ana')).toBeVisible();
   await openChat(reporterPhone, 'Bruno');
-  await pressButton(reporterPhone, 'Chat options');
-  await pressButton(reporterPhone, 'Report');
+  await reporterPhone.pressButton('Chat options');
+  await reporterPhone.pressButton('Report');
   await fillReport(reporterPhone);
   const caseId = await submitReport(reporterPhone);
-  await pressButton(reporterPhone, 'Done');
-  await pressButton(reporterPhone, 'Back');
+  await reporterPhone.pressButton('Done');
+  await reporterPhone.pressButton('Back');
   await expect(getChatRow(reporterPhone, 'Bruno')).toBeVisible();
 
   await (await ModerationConsole.open(page)).decideCase(caseId, 'Ban');
@@ -75,7 +74,7 @@ test('a ban signs the reported sender out and removes them from the reporter’s
   await expect(
     reporterPhone.page.getByText(`Case ${caseId} is closed`),
   ).toBeVisible();
-  await pressButton(reporterPhone, 'Got it');
+  await reporterPhone.pressButton('Got it');
   await expect(getChatRow(reporterPhone, 'Bruno')).toBeHidden();
   await reporterPhone.openTab('Map');
   await expect(
@@ -99,13 +98,13 @@ test('a warning arrives live, leaves the safety tools reachable and stays until 
 
   await phone.openTab('Safety');
   await expect(warning).toBeHidden();
-  await pressButton(phone, /^Emergency Call/);
+  await phone.pressButton(/^Emergency Call/);
   await expect(
     phone.page.getByRole('button', { name: /^Call 190/ }),
   ).toBeVisible();
 
   await phone.restartApp();
-  await pressButton(phone, 'I understand');
+  await phone.pressButton('I understand');
   await expect(warning).toBeHidden();
   await expect
     .poll(async () => (await bruno.api.get('/warnings')).data.results)
@@ -124,7 +123,7 @@ test('a draft and its screenshots survive going offline and a restart', async ({
   await fillReport(phone);
   await addScreenshots(phone, SCREENSHOT_PATHS);
   await expect(page.getByText('2 of 5')).toBeVisible();
-  await pressButton(phone, 'Submit report');
+  await phone.pressButton('Submit report');
   await expect(page.getByText(/^Can’t reach Nearish/)).toBeVisible();
 
   await phone.restartApp();
@@ -165,7 +164,7 @@ test.describe('after a lost response', () => {
         await route.fetch();
         await route.abort();
       });
-      await pressButton(phone, 'Submit report');
+      await phone.pressButton('Submit report');
       await expect(phone.page.getByText(/^Can’t reach Nearish/)).toBeVisible();
       await phone.page.unrouteAll({ behavior: 'wait' });
 
@@ -189,8 +188,8 @@ test('a member can report and block a sender who has blocked them', async ({
   const phone = await openPhone(ana);
 
   await openReportForm(phone);
-  await pressButton(phone, 'Choose a person');
-  await pressButton(phone, /^Bruno/);
+  await phone.pressButton('Choose a person');
+  await phone.pressButton(/^Bruno/);
   await fillReport(phone);
   await phone.page.getByRole('switch', { name: 'Also block Bruno' }).click();
   await submitReport(phone);

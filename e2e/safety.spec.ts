@@ -1,7 +1,6 @@
 import { expect, findRows, offsetPosition, test, type Phone } from './support';
 import {
   addTrustedContacts,
-  pressButton,
   readComposedText,
   TRUSTED_CONTACTS,
 } from './support/safety';
@@ -25,7 +24,7 @@ const safetyTest = test.extend<{ maya; phone: Phone }>({
 });
 
 safetyTest('acceptance check 10: panic', async ({ maya, phone }) => {
-  await pressButton(phone, 'Panic');
+  await phone.pressButton('Panic');
 
   const text = await readComposedText(phone);
   expect(text.recipients).toEqual(TRUSTED_CONTACTS.map(c => c.phoneE164));
@@ -41,8 +40,8 @@ safetyTest('acceptance check 11: emergency call offline', async ({ phone }) => {
   await phone.restartApp();
   await phone.openTab('Safety');
 
-  await pressButton(phone, /^Emergency Call/);
-  await pressButton(phone, 'Call 190 · Brazil');
+  await phone.pressButton(/^Emergency Call/);
+  await phone.pressButton('Call 190 · Brazil');
 
   expect((await phone.getDeviceState()).dialedNumbers).toEqual(['190']);
 });
@@ -52,8 +51,8 @@ test('the emergency call works signed out and offline', async ({
 }) => {
   const phone = await openPhone(null, { device: { isOnline: false } });
 
-  await pressButton(phone, 'Emergency call');
-  await pressButton(phone, 'Call 190 · Brazil');
+  await phone.pressButton('Emergency call');
+  await phone.pressButton('Call 190 · Brazil');
 
   expect((await phone.getDeviceState()).dialedNumbers).toEqual(['190']);
 });
@@ -64,7 +63,7 @@ safetyTest(
     test.slow();
     const coordinates = contactPage.getByTestId('coordinates');
     await phone.updateDevice({ isOnline: false });
-    await pressButton(phone, 'Panic');
+    await phone.pressButton('Panic');
     const text = await readComposedText(phone);
     expect(text.body).toContain(formatCoordinates(origin));
     await contactPage.goto(text.link);
@@ -80,8 +79,8 @@ safetyTest(
       timeout: 30_000,
     });
 
-    await pressButton(phone, 'Stop');
-    await pressButton(phone, 'Stop Panic');
+    await phone.pressButton('Stop');
+    await phone.pressButton('Stop Panic');
     await expect(contactPage.locator('[data-state=ended]')).toBeVisible({
       timeout: 20_000,
     });
@@ -90,18 +89,18 @@ safetyTest(
 );
 
 safetyTest('Cancel returns to the Security Center', async ({ phone }) => {
-  await pressButton(phone, 'Panic');
+  await phone.pressButton('Panic');
 
-  await pressButton(phone, 'Cancel');
+  await phone.pressButton('Cancel');
 
   await expect(phone.page.getByText('Security Center')).toBeVisible();
   expect((await phone.getDeviceState()).backgroundNotice).toBeNull();
 });
 
 async function startShare(phone: Phone) {
-  await pressButton(phone, /^Share Location/);
+  await phone.pressButton(/^Share Location/);
   await phone.page.getByRole('checkbox', { name: /Mum/ }).click();
-  await pressButton(phone, 'Start and open text');
+  await phone.pressButton('Start and open text');
   await expect(phone.page.getByText(/Link last updated/)).toBeVisible();
 }
 
@@ -125,7 +124,7 @@ safetyTest(
     await startShare(phone);
     await phone.openTab('Profile');
 
-    await pressButton(phone, 'Sign out');
+    await phone.pressButton('Sign out');
     const dialog = phone.page.getByRole('dialog');
     await expect(dialog.getByText(/location/)).toBeVisible();
     await dialog.getByRole('button', { name: /Sign out/ }).click();
@@ -153,12 +152,12 @@ safetyTest(
         },
       ],
     });
-    await pressButton(phone, /^Manage Trusted Contacts/);
-    await pressButton(phone, 'Choose from contacts');
+    await phone.pressButton(/^Manage Trusted Contacts/);
+    await phone.pressButton('Choose from contacts');
 
     await phone.page.getByLabel('Search by name or number').fill('joao');
-    await pressButton(phone, /João Silva/);
-    await pressButton(phone, '+55 11 91234 5678 · mobile');
+    await phone.pressButton(/João Silva/);
+    await phone.pressButton('+55 11 91234 5678 · mobile');
 
     await expect
       .poll(async () => (await maya.api.get('/trusted-contacts')).data.results)
@@ -172,17 +171,17 @@ safetyTest(
 safetyTest(
   'a typed number is read in the chosen country',
   async ({ phone }) => {
-    await pressButton(phone, /^Manage Trusted Contacts/);
-    await pressButton(phone, 'Type a number');
+    await phone.pressButton(/^Manage Trusted Contacts/);
+    await phone.pressButton('Type a number');
     await phone.page.getByLabel('Name', { exact: true }).fill('Lia');
 
-    await pressButton(phone, /Brazil/);
+    await phone.pressButton(/Brazil/);
     await phone.page
       .getByLabel('Search by country or code')
       .fill('united states of');
-    await pressButton(phone, /United States of America/);
+    await phone.pressButton(/United States of America/);
     await phone.page.getByLabel('Phone number').fill('011 55 11 91234-5678');
-    await pressButton(phone, 'Add contact');
+    await phone.pressButton('Add contact');
 
     await expect(phone.page.getByText('+55 11 91234 5678')).toBeVisible();
   },

@@ -8,7 +8,6 @@ import {
 } from './support';
 import { getPin } from './support/discovery';
 import { ModerationConsole } from './support/moderation';
-import { pressButton } from './support/safety';
 import { submitDeletion } from './support/settings';
 
 async function sendSelfie(phone: Phone): Promise<void> {
@@ -16,7 +15,7 @@ async function sendSelfie(phone: Phone): Promise<void> {
     phone.page.getByRole('button', { name: 'Take a selfie' }),
     [getPortraitPath('Ana', 2)],
   );
-  await pressButton(phone, 'Send selfie');
+  await phone.pressButton('Send selfie');
   await expect(phone.page.getByText('Your selfie is in review')).toBeVisible();
 }
 
@@ -29,7 +28,7 @@ test('verification follows each decision of the moderator live', async ({
   const phone = await openPhone(ana);
   const moderation = await ModerationConsole.open(page);
   await phone.openTab('Profile');
-  await pressButton(phone, /^Request Verification/);
+  await phone.pressButton(/^Request Verification/);
 
   await sendSelfie(phone);
   await moderation.reviewSelfie(ana, 'Reject');
@@ -50,7 +49,7 @@ test('the data download holds the member’s profile', async ({
   const phone = await openPhone(ana);
   await phone.openTab('Profile');
 
-  await pressButton(phone, 'Download my data');
+  await phone.pressButton('Download my data');
 
   await expect(phone.page.getByText('Your data is saved')).toBeVisible();
   expect((await phone.getDeviceState()).savedFiles).toEqual([
@@ -70,7 +69,7 @@ test('deletion needs the password, signs the member out and hides them', async (
   const phone = await openPhone(ana);
   const { page } = phone;
   await phone.openTab('Profile');
-  await pressButton(phone, 'Delete account');
+  await phone.pressButton('Delete account');
 
   await submitDeletion(phone, 'not the password');
   await expect(page.getByText('That’s not your password.')).toBeVisible();
@@ -98,7 +97,7 @@ test('a deletion whose response is lost leaves nothing on the phone', async ({
     await route.abort();
   });
   await phone.openTab('Profile');
-  await pressButton(phone, 'Delete account');
+  await phone.pressButton('Delete account');
 
   await submitDeletion(phone, ana.password);
 
@@ -118,14 +117,14 @@ test('a member whose last photo is removed returns to the map with a new one', a
   const phone = await openPhone(ana);
   const moderation = await ModerationConsole.open(consolePage);
   await moderation.removeFirstPhoto(ana);
-  await pressButton(phone, 'I understand');
+  await phone.pressButton('I understand');
 
-  await pressButton(phone, 'Add a photo');
+  await phone.pressButton('Add a photo');
   await phone.pickImages(
     phone.page.getByRole('button', { name: 'Add photo' }),
     [getPortraitPath('Ana', 2)],
   );
-  await pressButton(phone, 'Save');
+  await phone.pressButton('Save');
 
   await expect(getPin(phone.page, 'Bruno')).toBeVisible({ timeout: 20_000 });
 });

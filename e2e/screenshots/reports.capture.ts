@@ -15,7 +15,6 @@ import {
   openReportForm,
   submitReport,
 } from '../support/moderation';
-import { pressButton } from '../support/safety';
 
 const LONG_NAME = 'Maximiliana Albuquerque-Souz 🌻';
 const SCREENSHOT_PATHS = [
@@ -28,7 +27,7 @@ test('report from a profile', async ({ createMember, openPhone }) => {
   const phone = await openPhone(await createMember('Maya'));
   const { page } = phone;
   await getPin(page, 'Bruno').click();
-  await pressButton(phone, 'Report');
+  await phone.pressButton('Report');
   await fillReport(phone);
   await addScreenshots(phone, SCREENSHOT_PATHS);
   await captureScreen(page, 'form-full');
@@ -45,15 +44,15 @@ test('report from the Security Center', async ({ createMember, openPhone }) => {
   const { page } = phone;
   await openReportForm(phone);
   await captureScreen(page, 'form-empty');
-  await pressButton(phone, 'Submit report');
+  await phone.pressButton('Submit report');
   await captureScreen(page, 'form-errors');
-  await pressButton(phone, 'Choose a person');
+  await phone.pressButton('Choose a person');
   await captureScreen(page, 'people-empty');
-  await pressButton(phone, 'Cancel');
+  await phone.pressButton('Cancel');
   for (const name of ['Diego', 'ليلى', LONG_NAME]) {
     await sendMessage(await createMember(name), maya, 'Hello');
   }
-  await pressButton(phone, 'Choose a person');
+  await phone.pressButton('Choose a person');
   await captureScreen(page, 'people');
   await page.getByRole('dialog').getByText(LONG_NAME).click();
   await fillReport(phone);
@@ -61,16 +60,16 @@ test('report from the Security Center', async ({ createMember, openPhone }) => {
   await captureScreen(page, 'form-threat');
   await phone.updateDevice({ isOnline: false });
   await addScreenshots(phone, SCREENSHOT_PATHS);
-  await pressButton(phone, 'Submit report');
+  await phone.pressButton('Submit report');
   await captureScreen(page, 'form-offline-uploads');
   await phone.restartApp();
   await openReportForm(phone);
   await captureScreen(page, 'form-offline-restored');
   await phone.updateDevice({ isOnline: true });
-  await pressButton(phone, 'Start another');
+  await phone.pressButton('Start another');
   await page.getByText('Your other unsent reports').scrollIntoViewIfNeeded();
   await captureScreen(page, 'form-other-drafts');
-  await pressButton(phone, /^Threat ·/);
+  await phone.pressButton(/^Threat ·/);
   await submitReport(phone);
   await captureScreen(page, 'submitted');
 });
@@ -81,7 +80,7 @@ test('cases without data', async ({ createMember, openPhone }) => {
   });
   const { page } = phone;
   await phone.openTab('Profile');
-  await pressButton(phone, 'Your reports');
+  await phone.pressButton('Your reports');
   await captureScreen(page, 'cases-error');
   await page.route(`${API_URL}/reports`, () => {});
   await phone.updateDevice({ isOnline: true });
@@ -115,12 +114,12 @@ test('decisions', async ({ page: consolePage, createMember, openPhone }) => {
   await expect(phone.page.getByText(/is closed$/)).toBeVisible();
   await captureScreen(phone.page, 'notice-case-closed');
   await moderation.decideCase(dismissedId, 'Dismiss');
-  await pressButton(phone, 'Your reports');
+  await phone.pressButton('Your reports');
   await captureScreen(phone.page, 'cases');
   await phone.updateDevice({ isOnline: false });
   await phone.restartApp();
   await phone.openTab('Profile');
-  await pressButton(phone, 'Your reports');
+  await phone.pressButton('Your reports');
   await captureScreen(phone.page, 'cases-offline');
 
   await captureScreen((await openPhone(bruno)).page, 'notice-warning');
@@ -136,7 +135,7 @@ test('last photo removed', async ({ page, createMember, openPhone }) => {
   await (await ModerationConsole.open(page)).removeFirstPhoto(maya);
   const phone = await openPhone(maya);
   await captureScreen(phone.page, 'notice-photo-removed');
-  await pressButton(phone, 'I understand');
+  await phone.pressButton('I understand');
   await captureScreen(phone.page, 'photo-required');
   await phone.openTab('Profile');
   await captureScreen(phone.page, 'settings-without-photo');

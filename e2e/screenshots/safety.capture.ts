@@ -1,9 +1,5 @@
 import { captureScreen, expect, test } from '../support';
-import {
-  addTrustedContacts,
-  pressButton,
-  TRUSTED_CONTACTS,
-} from '../support/safety';
+import { addTrustedContacts, TRUSTED_CONTACTS } from '../support/safety';
 
 test('first visit', async ({ createMember, openPhone }) => {
   const phone = await openPhone(await createMember('Maya'), {
@@ -12,22 +8,22 @@ test('first visit', async ({ createMember, openPhone }) => {
   const { page } = phone;
   await phone.openTab('Safety');
   await captureScreen(page, 'center-empty-denied');
-  await pressButton(phone, /^Share Location/);
+  await phone.pressButton(/^Share Location/);
   await captureScreen(page, 'share-empty');
-  await pressButton(phone, 'Back');
-  await pressButton(phone, /^Manage Trusted Contacts/);
+  await phone.pressButton('Back');
+  await phone.pressButton(/^Manage Trusted Contacts/);
   await captureScreen(page, 'contacts-empty');
-  await pressButton(phone, 'Choose from contacts');
+  await phone.pressButton('Choose from contacts');
   await captureScreen(page, 'picker-permission');
-  await pressButton(phone, 'Continue');
+  await phone.pressButton('Continue');
   await captureScreen(page, 'picker');
   await page.getByLabel('Search by name or number').fill('zzz');
   await captureScreen(page, 'picker-no-match');
-  await pressButton(phone, 'Type a number');
+  await phone.pressButton('Type a number');
   await page.getByLabel('Phone number').fill('9876');
-  await pressButton(phone, 'Add contact');
+  await phone.pressButton('Add contact');
   await captureScreen(page, 'typed-contact-errors');
-  await pressButton(phone, /Brazil/);
+  await phone.pressButton(/Brazil/);
   await captureScreen(page, 'typed-contact-country');
 });
 
@@ -36,9 +32,9 @@ test('emergency call', async ({ createMember, openPhone }) => {
     device: { region: 'GB', hasDialer: false },
   });
   await phone.openTab('Safety');
-  await pressButton(phone, /^Emergency Call/);
+  await phone.pressButton(/^Emergency Call/);
   await captureScreen(phone.page, 'call-traveller');
-  await pressButton(phone, 'Call 190 · Brazil');
+  await phone.pressButton('Call 190 · Brazil');
   await captureScreen(phone.page, 'call-no-dialer');
 });
 
@@ -52,22 +48,22 @@ test('sharing', async ({ createMember, openPhone }) => {
   const phone = await openPhone(maya);
   const { page } = phone;
   await phone.openTab('Safety');
-  await pressButton(phone, /^Manage Trusted Contacts, 4/);
+  await phone.pressButton(/^Manage Trusted Contacts, 4/);
   await captureScreen(page, 'contacts');
-  await pressButton(phone, 'Back');
-  await pressButton(phone, /^Share Location/);
+  await phone.pressButton('Back');
+  await phone.pressButton(/^Share Location/);
   await page.getByRole('checkbox', { name: /Mum/ }).click();
   await captureScreen(page, 'share');
-  await pressButton(phone, 'Start and open text');
+  await phone.pressButton('Start and open text');
   await expect(page.getByText(/Link last updated/)).toBeVisible();
   await captureScreen(page, 'center-sharing');
   await phone.openTab('Chats');
   await captureScreen(page, 'share-strip');
   await phone.openTab('Safety');
   await phone.updateDevice({ isOnline: false });
-  await pressButton(phone, 'Stop');
+  await phone.pressButton('Stop');
   await captureScreen(page, 'share-stopped');
-  await pressButton(phone, 'Not now');
+  await phone.pressButton('Not now');
   await captureScreen(page, 'center-stop-offline');
 });
 
@@ -81,7 +77,7 @@ test('panic', async ({ createMember, openPhone }) => {
   await captureScreen(page, 'center');
   await phone.updateDevice({ isOnline: false });
   await page.clock.setFixedTime(Date.now());
-  await pressButton(phone, 'Panic');
+  await phone.pressButton('Panic');
   await captureScreen(page, 'panic-countdown');
   await page.clock.setFixedTime(Date.now() + 10_000);
   await expect(page.getByText('Make sure your text was sent')).toBeVisible();

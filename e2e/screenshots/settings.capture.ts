@@ -1,6 +1,5 @@
 import { captureScreen, expect, getPortraitPath, test } from '../support';
 import { ModerationConsole } from '../support/moderation';
-import { pressButton } from '../support/safety';
 
 test('settings pages', async ({ createMember, openPhone }) => {
   const phone = await openPhone(
@@ -14,18 +13,18 @@ test('settings pages', async ({ createMember, openPhone }) => {
     ['About Nearish', 'about'],
     ['How location is protected', 'location'],
   ] as const) {
-    await pressButton(phone, rowName);
+    await phone.pressButton(rowName);
     await captureScreen(page, screenName);
-    await pressButton(phone, 'Back');
+    await phone.pressButton('Back');
   }
   await page.getByText('Delete account').evaluate(row => row.scrollIntoView());
   await captureScreen(page, 'settings-end');
-  await pressButton(phone, 'Delete account');
+  await phone.pressButton('Delete account');
   await captureScreen(page, 'delete');
   await page.getByLabel('Password', { exact: true }).fill('not the password');
-  await pressButton(phone, 'Delete my account');
+  await phone.pressButton('Delete my account');
   await captureScreen(page, 'delete-confirm');
-  await pressButton(phone, 'Delete for good');
+  await phone.pressButton('Delete for good');
   await captureScreen(page, 'delete-wrong-password');
 });
 
@@ -55,20 +54,20 @@ test('verification', async ({ page: consolePage, createMember, openPhone }) => {
     ]);
 
   await phone.openTab('Profile');
-  await pressButton(phone, /^Request Verification/);
+  await phone.pressButton(/^Request Verification/);
   await captureScreen(page, 'verification-none');
   await takeSelfie();
   await captureScreen(page, 'verification-selfie');
   await phone.updateDevice({ isOnline: false });
-  await pressButton(phone, 'Send selfie');
+  await phone.pressButton('Send selfie');
   await captureScreen(page, 'verification-offline');
   await phone.updateDevice({ isOnline: true });
-  await pressButton(phone, 'Send selfie');
+  await phone.pressButton('Send selfie');
   await captureScreen(page, 'verification-pending');
   await moderation.reviewSelfie(ana, 'Reject');
   await captureScreen(page, 'verification-rejected');
   await takeSelfie();
-  await pressButton(phone, 'Send selfie');
+  await phone.pressButton('Send selfie');
   await expect(page.getByText('Your selfie is in review')).toBeVisible();
   await moderation.reviewSelfie(ana, 'Approve');
   await captureScreen(page, 'verification-verified');
@@ -80,6 +79,6 @@ test('camera denied', async ({ createMember, openPhone }) => {
     { device: { permissions: { camera: 'blocked' } } },
   );
   await phone.openTab('Profile');
-  await pressButton(phone, /^Request Verification/);
+  await phone.pressButton(/^Request Verification/);
   await captureScreen(phone.page, 'verification-denied');
 });

@@ -82,6 +82,10 @@ export class Phone {
     return this.page.keyboard.press('Escape');
   }
 
+  pressButton(name: string | RegExp): Promise<void> {
+    return this.page.getByRole('button', { name, exact: true }).click();
+  }
+
   openTab(name: 'Map' | 'Chats' | 'Safety' | 'Profile'): Promise<void> {
     return this.page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
   }

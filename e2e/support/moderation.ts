@@ -6,7 +6,6 @@ import { API_URL } from './environment';
 import type { Member } from './members';
 import { createModerator } from './moderators';
 import type { Phone } from './Phone';
-import { pressButton } from './safety';
 
 const CASE_ID_PATTERN = /^[A-Z\d]{4}-[A-Z\d]{4}$/;
 export const REPORT_TEXT =
@@ -14,7 +13,7 @@ export const REPORT_TEXT =
 
 export async function openReportForm(phone: Phone): Promise<void> {
   await phone.openTab('Safety');
-  await pressButton(phone, /^Report a Problem/);
+  await phone.pressButton(/^Report a Problem/);
 }
 
 export async function fillReport(
@@ -32,7 +31,7 @@ export function addScreenshots(phone: Phone, paths: string[]): Promise<void> {
 
 /** Resolves to the case ID on the confirmation. */
 export async function submitReport(phone: Phone): Promise<string> {
-  await pressButton(phone, 'Submit report');
+  await phone.pressButton('Submit report');
   return phone.page.getByText(CASE_ID_PATTERN).innerText();
 }
 

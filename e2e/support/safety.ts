@@ -30,7 +30,3 @@ export async function readComposedText(phone: Phone) {
   const [message] = await getMessages();
   return { ...message, link: message.body.split(' ').at(-1)! };
 }
-
-export function pressButton({ page }: Phone, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}

@@ -1,5 +1,4 @@
 import type { Phone } from './Phone';
-import { pressButton } from './safety';
 
 /** Fills in and confirms the open Delete account screen. */
 export async function submitDeletion(
@@ -7,6 +6,6 @@ export async function submitDeletion(
   password: string,
 ): Promise<void> {
   await phone.page.getByLabel('Password', { exact: true }).fill(password);
-  await pressButton(phone, 'Delete my account');
-  await pressButton(phone, 'Delete for good');
+  await phone.pressButton('Delete my account');
+  await phone.pressButton('Delete for good');
 }
