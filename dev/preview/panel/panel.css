@@ -1,4 +1,4 @@
-@import '../shared.css';
+@import '../base.css';
 
 :root {
   color-scheme: dark;

@@ -1,4 +1,4 @@
-@import '../shared.css';
+@import '../base.css';
 
 :root {
   --inset-top: 47px;
