@@ -19,7 +19,9 @@ jest.mock('react-native-modal', () => require('./InstantModal'));
 // Tests provoke these errors. Warnings from React and libraries still print.
 jest.mock('../../src/lib/logError', () => ({
   logError: () => {},
-  runDetached: (_context, task) => task.catch(() => {}),
+  runDetached(_context, task) {
+    task.catch(() => {});
+  },
 }));
 
 setUpTests();
