@@ -204,27 +204,35 @@ test('the sheet reopens at the top of its list', async ({
   await expect(firstRow).toBeInViewport();
 });
 
-test('the sheet opens with a drag and closes with the back button', async ({
-  createMember,
-  openPhone,
-}) => {
-  const ana = await createMember('Ana');
-  await createMember('Bruno');
-  const phone = await openPhone(ana);
-  const { page } = phone;
-  await page.emulateMedia({ reducedMotion: 'no-preference' });
-  await phone.restartApp();
-  const messageButton = page.getByRole('button', { name: 'Message Bruno' });
+for (const [distance, endY] of [
+  ['halfway', 400],
+  ['past the top', 10],
+] as const) {
+  test(`the sheet opens with a drag ${distance} and closes with the back button`, async ({
+    createMember,
+    openPhone,
+  }) => {
+    const ana = await createMember('Ana');
+    await createMember('Bruno');
+    const phone = await openPhone(ana);
+    const { page } = phone;
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
+    await phone.restartApp();
+    const messageButton = page.getByRole('button', { name: 'Message Bruno' });
+    const heading = page.getByText('1 person nearby');
+    // Hovering before layout would scroll the sheet's clipped container.
+    await expect(heading).toBeInViewport();
 
-  await page.getByText('1 person nearby').hover();
-  await page.mouse.down();
-  await page.mouse.move(100, 400, { steps: 20 });
-  await page.mouse.up();
-  await expect(messageButton).toBeInViewport();
+    await heading.hover();
+    await page.mouse.down();
+    await page.mouse.move(100, endY, { steps: 20 });
+    await page.mouse.up();
+    await expect(messageButton).toBeInViewport();
 
-  await phone.pressBack();
-  await expect(messageButton).toBeHidden();
-});
+    await phone.pressBack();
+    await expect(messageButton).toBeHidden();
+  });
+}
 
 test('filters narrow the map, survive a restart, and can be cleared', async ({
   createMember,
