@@ -8,11 +8,9 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   clamp,
-  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import type { NearbyEntry } from '../../../api/discovery';
 import { SkeletonRows } from '../../../components/Skeleton';
@@ -52,6 +50,7 @@ export function NearbySheet({
   ...contentProps
 }: SheetContentProps & { heights: SheetHeights }) {
   const styles = useStyles();
+  const { stop, onStopChange } = contentProps;
   const snapPoints = useMemo(() => [peek, half, full], [peek, half, full]);
   return (
     <BottomSheet
@@ -59,12 +58,13 @@ export function NearbySheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      index={contentProps.stop}
+      index={stop}
       snapPoints={snapPoints}
       animateOnMount={false}
       enableDynamicSizing={false}
       // Lets the strip scroll sideways on Android.
       activeOffsetY={[-spacing.sm, spacing.sm]}
+      onChange={index => onStopChange(Math.max(SheetStop.Peek, index))}
       backgroundStyle={styles.background}
       handleStyle={styles.handle}
       handleIndicatorStyle={styles.handleIndicator}
@@ -99,16 +99,6 @@ function SheetContent({
   }, [stop]);
 
   const { animatedIndex } = useBottomSheet();
-  // The sheet's `onChange` follows an animation, and a drag to the top has none.
-  useAnimatedReaction(
-    () => animatedIndex.get(),
-    (index, previousIndex) => {
-      const hasMoved = previousIndex !== null && index !== previousIndex;
-      if (hasMoved && index >= 0 && Number.isInteger(index)) {
-        scheduleOnRN(onStopChange, index);
-      }
-    },
-  );
   const listOpacity = useDerivedValue(() =>
     clamp(animatedIndex.get() / CROSSFADE_END_INDEX, 0, 1),
   );
