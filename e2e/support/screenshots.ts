@@ -39,4 +39,6 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
   await page.setViewportSize(initialViewport);
   await page.emulateMedia({ colorScheme: COLOR_SCHEMES[0] });
+  // The next click must not land during the relayout.
+  await page.waitForTimeout(SETTLE_MS);
 }
